@@ -1,0 +1,34 @@
+// Packages that ship ES modules or untranspiled source, which Jest must transform.
+const ES_MODULES = ["ky", "flatbush", "flatqueue", "suncalc", "@exodus/bytes"];
+const NATIVE_SOURCES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "standard-navigation",
+  "@shopify",
+];
+
+const transformOnly = (packages) => [`/node_modules/(?!${packages.join("|")})`];
+const PHONE_TESTS = [
+  "<rootDir>/mobile/**/*.test.tsx",
+  "<rootDir>/mobile/services/device/**/*.test.ts",
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "/mobile/services/device/"],
+      transform: { "\\.[jt]s$": "@swc/jest" },
+      transformIgnorePatterns: transformOnly(ES_MODULES),
+    },
+    ...["ios", "android"].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: PHONE_TESTS,
+      transformIgnorePatterns: transformOnly([...ES_MODULES, ...NATIVE_SOURCES]),
+    })),
+  ],
+};
