@@ -1,0 +1,48 @@
+/** The colours of the app and the crew page. Every text pairing has a contrast of 4.5 or more. */
+export const LIGHT_PALETTE = {
+  skyTop: "#0077B3",
+  skyMiddle: "#006699",
+  skyBottom: "#004C73",
+  onSky: "#FFFFFF",
+  card: "#FFFFFF",
+  primary: "#006699",
+  onPrimary: "#FFFFFF",
+  tint: "#E6F4FB",
+  ink: "#10222E",
+  muted: "#5B6670",
+  rule: "#E8EDF0",
+  outline: "#7D8992",
+  good: "#1B7F3B",
+  goodTint: "#EAF6EE",
+  danger: "#C62828",
+  dangerTint: "#FDEEEE",
+  warning: "#7A4B00",
+  warningTint: "#FFF1CC",
+  record: "#C62828",
+  onRecord: "#FFFFFF",
+  blankMap: "#EEF0DC",
+  scrim: "rgba(6, 18, 26, 0.6)",
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  skyTop: "#06324A",
+  skyMiddle: "#052638",
+  skyBottom: "#03151F",
+  card: "#16303F",
+  primary: "#7CCBF5",
+  onPrimary: "#04222F",
+  tint: "#1E4358",
+  ink: "#EEF5F9",
+  muted: "#A9BAC5",
+  rule: "#2A4657",
+  outline: "#7F96A4",
+  good: "#6FD991",
+  goodTint: "#173D2C",
+  danger: "#FF9A93",
+  dangerTint: "#47242A",
+  warning: "#FFD479",
+  warningTint: "#43350F",
+};
