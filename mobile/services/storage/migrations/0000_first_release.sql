@@ -1,0 +1,57 @@
+CREATE TABLE `balloons` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`registration` text NOT NULL,
+	`volume_m_3` real NOT NULL,
+	`empty_weight_kg` real NOT NULL,
+	`max_envelope_temp_c` real NOT NULL,
+	`max_takeoff_mass_kg` real,
+	`burners` integer NOT NULL,
+	`tanks` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `flights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`stopped_at` integer,
+	`takeoff_at` integer,
+	`landing_at` integer,
+	`landings` integer NOT NULL,
+	`balloon_id` text,
+	`balloon_name` text NOT NULL,
+	`balloon_registration` text NOT NULL,
+	`passengers` integer NOT NULL,
+	`site` text NOT NULL,
+	`landing_place` text NOT NULL,
+	`notes` text NOT NULL,
+	`pilot_function` text NOT NULL,
+	`night` integer NOT NULL,
+	`tethered` integer NOT NULL,
+	`live_room_id` text,
+	`group_code` text,
+	`distance_m` real NOT NULL,
+	`max_alt_m` real,
+	`max_climb_ms` real,
+	`max_sink_ms` real,
+	`outline` text NOT NULL,
+	FOREIGN KEY (`balloon_id`) REFERENCES `balloons`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`);--> statement-breakpoint
+CREATE TABLE `track_points` (
+	`flight_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`alt_m` real NOT NULL,
+	`gps_alt_m` real NOT NULL,
+	`baro_alt_m` real,
+	`accuracy_m` real NOT NULL,
+	`speed_ms` real NOT NULL,
+	`heading_deg` real NOT NULL,
+	`v_speed_ms` real,
+	PRIMARY KEY(`flight_id`, `t`),
+	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
+);
