@@ -1,0 +1,10 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Crownline</title>
+    <script type="module" src="./main.ts"></script>
+  </head>
+  <body></body>
+</html>
