@@ -1,5 +1,7 @@
+import type { ListedFlight } from "@crownline/core/logbook/listedFlight";
+import type { NamedPlace } from "@crownline/core/logbook/places";
 import type { Flight } from "@crownline/core/records/flight";
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq, ne, sql } from "drizzle-orm";
 import type { Database } from "./database";
 import { flights } from "./tables/flights";
 
@@ -19,4 +21,71 @@ export const findLatestFlight = (
       .where(eq(flights.status, status))
       .orderBy(desc(flights.takeoffAt));
     return (await newestFirst.limit(1).get()) ?? null;
+  });
+
+const LISTED_FIELDS = [
+  "id",
+  "takeoffAt",
+  "landingAt",
+  "site",
+  "landingPlace",
+  "notes",
+  "balloonName",
+  "balloonRegistration",
+  "pilotFunction",
+  "distanceM",
+  "landings",
+] satisfies (keyof ListedFlight)[];
+
+/** Newest first. SQLite builds each object: the ORM takes several times as long over thousands. */
+export const listSavedFlights = async (database: Database): Promise<ListedFlight[]> => {
+  const pairs = LISTED_FIELDS.map((field) => sql`${field}, ${flights[field]}`);
+  const listed = sql`json_object(${sql.join(pairs, sql`, `)})`;
+  const [row] = await database.run((orm) =>
+    orm
+      .select({
+        json: sql<string>`json_group_array(${listed} ORDER BY ${desc(flights.takeoffAt)})`,
+      })
+      .from(flights)
+      .where(eq(flights.status, "saved")),
+  );
+  return JSON.parse(row?.json ?? "[]") as ListedFlight[];
+};
+
+/** The named ends of every saved flight that has a track. */
+export const listNamedPlaces = (database: Database): Promise<NamedPlace[]> =>
+  database.run((orm) => {
+    const ends = (field: "site" | "landingPlace", path: string) =>
+      orm
+        .select({
+          name: flights[field],
+          lat: sql<number>`${flights.outline} ->> ${`${path}[0]`}`,
+          lon: sql<number>`${flights.outline} ->> ${`${path}[1]`}`,
+        })
+        .from(flights)
+        .where(and(eq(flights.status, "saved"), ne(flights[field], ""), ne(flights.outline, [])));
+    return ends("site", "$[0]").unionAll(ends("landingPlace", "$[#-1]"));
+  });
+
+export const addFlight = async (database: Database, flight: Flight): Promise<void> => {
+  await database.run((orm) => orm.insert(flights).values(flight));
+};
+
+/** Writes only the given fields, since the recorder and the live link keep others up to date. */
+export const updateFlight = async (
+  database: Database,
+  id: string,
+  change: Partial<Flight>,
+): Promise<void> => {
+  await database.run((orm) => orm.update(flights).set(change).where(eq(flights.id, id)));
+};
+
+/** Its points go with it. */
+export const deleteFlight = (database: Database, id: string): Promise<void> =>
+  database.run(async (orm) => {
+    const isFlight = eq(flights.id, id);
+    if ((await orm.$count(flights, and(isFlight, eq(flights.status, "recording")))) > 0) {
+      throw new Error("A flight that is being recorded cannot be deleted.");
+    }
+    await orm.delete(flights).where(isFlight);
   });
