@@ -77,6 +77,8 @@ export const serverMessageSchema = z.discriminatedUnion("type", [
     type: z.literal("others"),
     serverTime: timeSchema,
     positions: z.array(livePositionSchema),
+    /** Pilots who are no longer among the nearest, or whose track was removed. */
+    outOfView: z.array(z.string()).optional(),
   }),
 
   // To the crew

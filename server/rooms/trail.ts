@@ -1,0 +1,12 @@
+import { SECOND_MS } from "@crownline/core/time";
+
+export const TRAIL_STEP_MS = 30 * SECOND_MS;
+
+const stepOf = ({ t }: { t: number }): number => Math.floor(t / TRAIL_STEP_MS);
+
+/** Keeps a trail's first point and the last of each half minute. Thinning twice changes nothing. */
+export const thinTrail = <Point extends { t: number }>(trail: readonly Point[]): Point[] =>
+  trail.filter((point, place) => {
+    const next = trail[place + 1];
+    return place === 0 || !next || stepOf(next) !== stepOf(point);
+  });
