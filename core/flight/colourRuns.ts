@@ -1,4 +1,4 @@
-import { SECOND_MS } from "../time";
+import { MINUTE_MS, SECOND_MS } from "../time";
 import { bandAt, colourOfBand } from "./bands";
 import type { TrackSample } from "./track";
 
@@ -16,6 +16,23 @@ export const GAP_MS = 30 * SECOND_MS;
 // A map resends all of a line's points when one is added, so long runs are cut up.
 const MAX_RUN_POINTS = 120;
 
+const WOBBLE = { withinMs: MINUTE_MS, pastEdgeM: 15 };
+
+/**
+ * Level flight along a band's edge crosses it with every flicker of the altitude. So a run that
+ * has only just left a band does not go back to it until the balloon is well inside.
+ */
+const bandToDraw = (runs: readonly ColourRun[], point: TrackSample, bandHeightM: number) => {
+  const band = bandAt(point.altM, bandHeightM);
+  const last = runs[runs.length - 1];
+  if (!last || last.band === band || runs[runs.length - 2]?.band !== band) return band;
+  const edgeM = (band > last.band ? last.band + 1 : last.band) * bandHeightM;
+  const isWobble =
+    point.t - (last.points[0] ?? point).t < WOBBLE.withinMs &&
+    Math.abs(point.altM - edgeM) < WOBBLE.pastEdgeM;
+  return isWobble ? last.band : band;
+};
+
 /**
  * Adds later points to `runs`. Only the last run is replaced: the finished ones keep their
  * index and identity, so a map need not redraw them.
@@ -29,7 +46,7 @@ export const extendRuns = <Point extends TrackSample>(
   for (const point of points) {
     const last = runs[runs.length - 1];
     const previous = last?.points[last.points.length - 1];
-    const band = bandAt(point.altM, bandHeightM);
+    const band = bandToDraw(runs, point, bandHeightM);
     const isGap = previous !== undefined && point.t - previous.t > GAP_MS;
     if (last?.band === band && !last.isGap && !isGap && last.points.length < MAX_RUN_POINTS) {
       if (!growing) {
