@@ -1,3 +1,4 @@
+import { standardPressureHpa } from "@crownline/core/flight/atmosphere";
 import { moveBy, travel } from "@crownline/core/flight/geo";
 import type { Fix, Position, TrackSample } from "@crownline/core/flight/track";
 import { SECOND_MS } from "@crownline/core/time";
@@ -37,8 +38,6 @@ const wanderingError = (random: Random, deviation: number) => {
   const step = deviation * Math.sqrt(1 - ERROR_MEMORY ** 2);
   return () => (error = error * ERROR_MEMORY + random.normal() * step);
 };
-
-const standardPressureHpa = (altM: number) => 1013.25 * (1 - altM / 44_330.77) ** 5.25588;
 
 /** One reading a second. */
 export const simulateFlight = (plan: FlightPlan): Reading[] => {

@@ -40,6 +40,13 @@ CREATE TABLE `flights` (
 );
 --> statement-breakpoint
 CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`);--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`flight_id` text PRIMARY KEY NOT NULL,
+	`tracker` text NOT NULL,
+	`stops_at` integer,
+	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `track_points` (
 	`flight_id` text NOT NULL,
 	`t` integer NOT NULL,
