@@ -1,18 +1,12 @@
-import ky from "ky";
-import { createStore } from "zustand/vanilla";
-import type { Watchable } from "../../types/system";
-import type { Foundation } from "../foundation";
+import { type AreaNeeds, type OfflineAreas, openAreas } from "./areas";
+import { type ConfigNeeds, type ConfigStore, openConfig } from "./config";
 
-export type TilePorts = Record<string, never>;
+export type { TilePorts } from "./ports";
 
-type TileConfig = { tileUrl: string; attribution: string; downloadable: boolean };
+export type Tiles = { config: ConfigStore; areas: OfflineAreas };
 
-export type Tiles = { config: Watchable<TileConfig | null> };
-
-export const openTiles = async ({ serverUrl }: Pick<Foundation, "serverUrl">): Promise<Tiles> => {
-  const config = createStore<TileConfig | null>(() => null);
-  ky(`${serverUrl()}/config`)
-    .json<TileConfig>()
-    .then(config.setState, () => undefined);
-  return { config };
+/** Never waits for the network. */
+export const openTiles = async (needs: ConfigNeeds & AreaNeeds): Promise<Tiles> => {
+  const config = await openConfig(needs);
+  return { config, areas: await openAreas(needs, config) };
 };

@@ -40,6 +40,34 @@ CREATE TABLE `flights` (
 );
 --> statement-breakpoint
 CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`);--> statement-breakpoint
+CREATE TABLE `offline_areas` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`bounds` text NOT NULL,
+	`min_zoom` integer NOT NULL,
+	`max_zoom` integer NOT NULL,
+	`tile_count` integer NOT NULL,
+	`stored_count` integer NOT NULL,
+	`bytes` integer NOT NULL,
+	`status` text NOT NULL,
+	`problem` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `overlays` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`file_name` text NOT NULL,
+	`visible` integer NOT NULL,
+	`colour` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`counts` text NOT NULL,
+	`bounds` text NOT NULL,
+	`preview` text NOT NULL,
+	`left_out` text NOT NULL,
+	`features` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `recordings` (
 	`flight_id` text PRIMARY KEY NOT NULL,
 	`tracker` text NOT NULL,
