@@ -49,8 +49,9 @@ export const browserShareSheet: ShareSheet = {
     await write(async (text) => void pieces.push(new Blob([text])));
     download(new Blob(pieces, { type: mimeType }), name);
   },
-  sharePicture: async ({ uri, name, text }) => {
-    download(await (await fetch(uri)).blob(), name);
+  sharePicture: async ({ pngBase64, name, text }) => {
+    const bytes = Uint8Array.from(atob(pngBase64), (character) => character.charCodeAt(0));
+    download(new Blob([bytes], { type: "image/png" }), name);
     showText(text);
   },
 };

@@ -18,5 +18,5 @@ export type OutgoingFile = {
 export type ShareSheet = {
   shareText(text: string): Promise<void>;
   shareFile(file: OutgoingFile): Promise<void>;
-  sharePicture(picture: { uri: string; name: string; text: string }): Promise<void>;
+  sharePicture(picture: { pngBase64: string; name: string; text: string }): Promise<void>;
 };
