@@ -46,22 +46,28 @@ const JOINS = `
   )
   ${VERDICT}`;
 
+// A repeat is flagged, not filtered out: the planner would expect one row, and join in n² steps.
 const POINTS = `
   with incoming as (${incoming(`
     "roomId" uuid, t bigint, lat float8, lon float8, "altM" float8, "vSpeedMs" float8,
     "groupId" uuid, "forCrew" boolean, name text`)}),
-  fresh as (
-    select *, row_number() over (partition by "roomId" order by t desc) - 1 as later from (
-      select distinct on ("roomId", t) * from incoming
-      where (select true from points where room_id = "roomId" and points.t = incoming.t) is null
-      order by "roomId", t desc, ordinality
-    ) unrepeated
+  flagged as (
+    select *,
+      lag(t) over (partition by "roomId" order by t desc, ordinality) is distinct from t
+      and (select true from points where room_id = "roomId" and points.t = incoming.t) is null
+      as fresh
+    from incoming
+  ),
+  counted as (
+    select *,
+      sum(fresh::integer) over (partition by "roomId" order by t desc) - 1 as later,
+      sum(fresh::integer) over (partition by "roomId") as offered
+    from flagged
   ),
   open as (
     insert into rooms (id, written_at, group_id, points_offered)
-    select incoming."roomId", $3::bigint,
-      (array_agg(incoming."groupId" order by ordinality desc))[1], count(later)
-    from incoming left join fresh using (ordinality) group by 1 order by 1
+    select distinct on ("roomId") "roomId", $3::bigint, "groupId", offered
+    from counted order by "roomId", t desc
     on conflict (id) do update set
       written_at = excluded.written_at,
       group_id = excluded.group_id,
@@ -70,16 +76,16 @@ const POINTS = `
     returning id, points_offered
   ),
   judged as (
-    select ordinality, incoming.value, case
+    select counted.*, case
       when id is null then 'room_removed'
-      when points_offered - later > ${MAX_ROOM_POINTS} then 'room_full'
+      when fresh and points_offered - later > ${MAX_ROOM_POINTS} then 'room_full'
       else 'stored' end as outcome
-    from incoming left join fresh using (ordinality) left join open on id = incoming."roomId"
+    from counted left join open on id = "roomId"
   ),
   inserted as (
     insert into points (room_id, t, lat, lon, alt_m, v_speed_ms, group_id, for_crew, name)
     select "roomId", t, lat, lon, "altM", "vSpeedMs", "groupId", "forCrew", name
-    from fresh join judged using (ordinality) where outcome = 'stored'
+    from judged where fresh and outcome = 'stored'
     on conflict do nothing
   )
   ${VERDICT}`;

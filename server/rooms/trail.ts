@@ -1,10 +1,11 @@
 import { SECOND_MS } from "@crownline/core/time";
 
-export const TRAIL_STEP_MS = 30 * SECOND_MS;
+/** Short enough for the phone to draw a trail unbroken, and to read the wind from it. */
+export const TRAIL_STEP_MS = 20 * SECOND_MS;
 
 const stepOf = ({ t }: { t: number }): number => Math.floor(t / TRAIL_STEP_MS);
 
-/** Keeps a trail's first point and the last of each half minute. Thinning twice changes nothing. */
+/** Keeps a trail's first point and the last of each step. Thinning twice changes nothing. */
 export const thinTrail = <Point extends { t: number }>(trail: readonly Point[]): Point[] =>
   trail.filter((point, place) => {
     const next = trail[place + 1];

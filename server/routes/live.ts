@@ -12,7 +12,7 @@ import { FESTIVAL_RATE } from "./rateLimit";
 /** Keeps proxies and carriers from closing a quiet socket, and finds dead ones. */
 const PING_INTERVAL_MS = 30 * SECOND_MS;
 /** Room for 25 whole trails. A peer that falls further behind is dropped, and can catch up. */
-const MAX_BUFFERED_BYTES = 256 * 1024;
+const MAX_BUFFERED_BYTES = 512 * 1024;
 /** An oversized message up to this is read, so as to be refused in words. */
 const MAX_FRAME_BYTES = 16 * MAX_MESSAGE_BYTES;
 const GOODBYE_MS = 2 * SECOND_MS;
