@@ -39,14 +39,20 @@ const isCutOff = (text: string): boolean => {
   return !text.includes(`</${root}>`);
 };
 
-/** The root element. `format`, such as "KML", is what refusals say the file should have been. */
-export const parseXml = (bytes: Uint8Array, format: string): Element => {
+/** `format`, such as "KML", is what refusals say the file should have been. */
+export const xmlText = (bytes: Uint8Array, format: string): string => {
   const text = decode(bytes).trim();
   if (text === "") throw new Refusal("This file is empty.");
   if (!text.startsWith("<")) throw new Refusal(`This is not a ${format} file.`);
   if (/<(!doctype\s+)?([\w:-]+)/i.exec(text)?.[2]?.toLowerCase() === "html") {
     throw new Refusal(`This is a web page, not a ${format} file. Download the file itself.`);
   }
+  return text;
+};
+
+/** The root element. */
+export const parseXml = (bytes: Uint8Array, format: string): Element => {
+  const text = xmlText(bytes, format);
   try {
     const root = parseWithAnyPrefix(text);
     if (root) return root;
@@ -78,4 +84,14 @@ export const childText = (parent: Element, name: string): string => {
     if (node.localName === name && isElement(node)) return textOf(node);
   }
   return "";
+};
+
+/** Visits the elements below `root` in order, and goes into those for which `visit` is true. */
+export const walk = (root: Element, visit: (element: Element) => boolean): void => {
+  let node: Node | null = root.firstChild;
+  while (node) {
+    let next: Node | null = isElement(node) && visit(node) ? node.firstChild : null;
+    for (; !next && node && node !== root; node = node.parentNode) next = node.nextSibling;
+    node = next;
+  }
 };

@@ -33,8 +33,8 @@ export type OfflineAreas = Watchable<readonly OfflineArea[]> & {
   cancel(id: string): Promise<void>;
   rename(id: string, name: string): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Call after replacing the table. Matches the areas and the tiles on the phone to each other. */
-  reload(): Promise<void>;
+  /** Holds downloads while `work` replaces the table, then matches areas and tiles to each other. */
+  whileReplacing(work: () => Promise<unknown>): Promise<void>;
 };
 
 export type AreaNeeds = Pick<
@@ -198,10 +198,11 @@ export const openAreas = async (needs: AreaNeeds, config: ConfigStore): Promise<
         await deleteOfflineArea(database, id);
         await publish();
       }),
-    reload: () =>
+    whileReplacing: (work) =>
       command(async () => {
         const replaced = areas.getState();
         await stopDownloads();
+        await work();
         await publish();
         for (const area of areas.getState()) await recount(area);
         for (const area of replaced) await removeTiles(area, areas.getState());
