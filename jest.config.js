@@ -1,5 +1,5 @@
 // Packages that ship ES modules or untranspiled source, which Jest must transform.
-const ES_MODULES = ["ky", "flatbush", "flatqueue", "suncalc", "@exodus/bytes"];
+const ES_MODULES = ["ky", "flatbush", "flatqueue", "suncalc", "saxen", "@exodus/bytes"];
 const NATIVE_SOURCES = [
   "(jest-)?react-native",
   "@react-native",

@@ -1,5 +1,5 @@
 import type { ForecastSource } from "../services/forecast/forecastSource";
-import type { TilePorts } from "../services/tiles/tiles";
+import type { TilePorts } from "../services/tiles/ports";
 import type { FilePicker, ShareSheet } from "./files";
 import type { Barometer, LocationSource } from "./sensors";
 import type { OpenSocket } from "./socket";

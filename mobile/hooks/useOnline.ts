@@ -1,0 +1,4 @@
+import { useStore } from "zustand";
+import { useRuntime } from "../providers/RuntimeProvider";
+
+export const useOnline = (): boolean => useStore(useRuntime().online);
