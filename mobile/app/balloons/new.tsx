@@ -1,0 +1,5 @@
+import { BalloonForm } from "../../components/balloons/BalloonForm";
+
+const NewBalloon = () => <BalloonForm />;
+
+export default NewBalloon;

@@ -1,0 +1,24 @@
+import type { Balloon } from "@crownline/core/records/balloon";
+import { useDeleteBalloon } from "../../hooks/useDeleteBalloon";
+import { askToConfirm } from "../../utils/confirm";
+import { IconAction } from "../ui/IconAction";
+
+const FLIGHTS_KEEP_IT = "Saved flights keep its name and registration.";
+
+type Props = { balloon: Balloon; onDeleted: () => void };
+
+export const DeleteBalloonAction = ({ balloon, onDeleted }: Props) => {
+  const deleting = useDeleteBalloon();
+  const remove = async () => {
+    const agreed = await askToConfirm({
+      title: `Delete ${balloon.name}?`,
+      message: FLIGHTS_KEEP_IT,
+      confirmLabel: "Delete",
+      destructive: true,
+    });
+    if (agreed) deleting.mutate(balloon.id, { onSuccess: onDeleted });
+  };
+  return (
+    <IconAction icon="trash-can-outline" label="Delete balloon" tone="onSky" onPress={remove} />
+  );
+};

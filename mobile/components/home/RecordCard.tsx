@@ -1,0 +1,37 @@
+import { formatQuantity } from "@crownline/core/display/figures";
+import { router } from "expo-router";
+import { useRecording } from "../../hooks/useRecording";
+import { useUnits } from "../../hooks/useUnits";
+import { HeroButton } from "./HeroButton";
+
+const PHASES = { waiting: "Waiting for take-off", flying: "Flying", landed: "Landed" };
+
+export const RecordCard = () => {
+  const { altitude } = useUnits();
+  const progress = useRecording((recording) => {
+    if (!recording || recording.phase === "watching") return null;
+    const { phase, latest } = recording;
+    return phase === "flying" && latest
+      ? `${PHASES.flying} at ${formatQuantity(latest.altM, altitude)}`
+      : PHASES[phase];
+  });
+
+  if (progress) {
+    return (
+      <HeroButton
+        icon="airballoon"
+        title="Back to flight"
+        detail={`Recording · ${progress}`}
+        onPress={() => router.navigate("/map")}
+      />
+    );
+  }
+  return (
+    <HeroButton
+      icon="record-circle-outline"
+      title="Start recording"
+      detail="Take-off is found for you"
+      onPress={() => router.navigate("/preflight")}
+    />
+  );
+};
