@@ -28,6 +28,12 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: PHONE_TESTS,
+      transform: {
+        "\\.[jt]sx?$": [
+          "babel-jest",
+          { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "metro", platform } },
+        ],
+      },
       transformIgnorePatterns: transformOnly([...ES_MODULES, ...NATIVE_SOURCES]),
     })),
   ],

@@ -20,9 +20,9 @@ const CROPS = [LAND, LAND, "#E9EED3", "#F2F0DA", "#E3ECCF", "#EFEDD6"];
 const WATER = "#AAD3DF";
 
 const FIELDS = lattice(1, 64, 0.6);
-const COPSES = lattice(2, 210);
-const FORESTS = lattice(3, 900);
-const LAKES = lattice(4, 1000);
+const COPSES = lattice(2, 170);
+const FORESTS = lattice(3, 640);
+const LAKES = lattice(4, 780);
 const CROSSROADS = lattice(5, 430);
 
 /** Draws landscape coordinates on one tile. */
@@ -77,7 +77,7 @@ const drawFields = (pen: Pen) => {
 const drawWoodsAndWater = (pen: Pen) => {
   const kinds = [
     { nodes: COPSES, share: 0.3, radius: 34, roughness: 0.3, colour: "#C3DDB0" },
-    { nodes: FORESTS, share: 0.6, radius: 150, roughness: 0.22, colour: "#B7D7A8" },
+    { nodes: FORESTS, share: 0.6, radius: 120, roughness: 0.22, colour: "#B7D7A8" },
     { nodes: LAKES, share: 0.45, radius: 75, roughness: 0.06, colour: WATER },
   ];
   for (const { nodes, share, radius, roughness, colour } of kinds) {
@@ -89,7 +89,7 @@ const drawWoodsAndWater = (pen: Pen) => {
   for (const river of riversAround(pen.area)) pen.stroke(river, WATER, 7);
 };
 
-const villageRadius = ({ roll }: Node) => 22 + 95 * roll(1) ** 4;
+const villageRadius = ({ roll }: Node) => 28 + 90 * roll(1) ** 4;
 
 const drawVillage = (pen: Pen, village: Node) => {
   const outline = patch(village, villageRadius(village), 0.3);

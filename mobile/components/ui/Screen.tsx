@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePalette } from "../../theme/palette";
 import { COLUMN, GAP, GUTTER } from "../../theme/tokens";
 import { ScreenHeader } from "./ScreenHeader";
 import { Sky } from "./Sky";
@@ -20,6 +21,7 @@ type Props = {
 };
 
 export const Screen = ({ title, actions, band, footer, bare, children }: Props) => {
+  const { skyBottom } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -41,8 +43,10 @@ export const Screen = ({ title, actions, band, footer, bare, children }: Props) 
           </ScrollView>
         )}
         {footer && (
-          <View style={[styles.column, { paddingTop: 8, paddingBottom: bottom + GAP }]}>
-            {footer}
+          <View
+            style={[styles.footer, { backgroundColor: skyBottom, paddingBottom: bottom + GAP }]}
+          >
+            <View style={styles.column}>{footer}</View>
           </View>
         )}
       </Sky>
@@ -52,5 +56,6 @@ export const Screen = ({ title, actions, band, footer, bare, children }: Props) 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footer: { paddingTop: GAP, boxShadow: "0 -3px 10px rgba(0, 24, 40, 0.25)" },
   column: { ...COLUMN, paddingHorizontal: GUTTER, gap: GAP },
 });
