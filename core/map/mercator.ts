@@ -21,6 +21,9 @@ export const fromWorld = ({ x, y }: Pixel): Position => ({
 /** At zoom 0 the world is one tile wide. Zooms may be fractional. */
 export type Framing = { centre: Position; zoom: number };
 
+/** Of longitude. */
+export const degreesPerPixel = (zoom: number): number => 360 / (TILE_PIXELS * 2 ** zoom);
+
 /** The closest view that shows all of `bounds` within `size`. */
 export const frameBounds = (
   [west, south, east, north]: Bounds,

@@ -1,0 +1,113 @@
+import simplify from "simplify-js";
+import { type Bounds, lonNear, RADIANS } from "../flight/geo";
+import type { Position } from "../flight/track";
+import { type Path, PATH_UNITS_PER_DEGREE } from "../records/overlay";
+import { degreesPerPixel, type Framing } from "./mercator";
+import { positionsOf } from "./paths";
+import type { Piece, ShapeIndex } from "./shapeIndex";
+
+/** The same object for as long as it looks the same, so that maps need not redraw it. */
+export type DrawnShape = { piece: Piece; points: Position[]; holes: Position[][] };
+
+/** What a native map draws without stutter. Markers cost it the most. */
+export const MAX_DRAWN = { outlines: 400, points: 80 };
+
+/** Of the view's size, on each side, so that a small move shows no bare edge. */
+const MARGIN = 0.2;
+/** 10 km */
+const NEAR_DEGREES = 0.09;
+
+const simplified = (path: Path, tolerance: number, leastCorners: number): Path => {
+  if (path.length <= 2 * 12) return path;
+  const stretch = 1 / Math.cos(((path[1] ?? 0) / PATH_UNITS_PER_DEGREE) * RADIANS);
+  const corners = [];
+  for (let at = 0; at < path.length; at += 2) {
+    corners.push({ x: path[at] ?? 0, y: (path[at + 1] ?? 0) * stretch });
+  }
+  const kept = simplify(corners, tolerance);
+  if (kept.length >= leastCorners) return kept.flatMap(({ x, y }) => [x, Math.round(y / stretch)]);
+  // A zone smaller than a pixel still shows, as a speck.
+  return tolerance > 1 ? simplified(path, tolerance / 8, leastCorners) : path;
+};
+
+const drawings = new WeakMap<Piece, { level: number; shape: DrawnShape }>();
+
+const draw = (piece: Piece, level: number): DrawnShape => {
+  const before = drawings.get(piece);
+  if (before?.level === level) return before.shape;
+  const tolerance = degreesPerPixel(level) * PATH_UNITS_PER_DEGREE;
+  const trace = (path: Path) =>
+    positionsOf(simplified(path, tolerance, piece.kind === "polygon" ? 4 : 2));
+  const points = trace(piece.path);
+  const isUnchanged = !piece.holes && before?.shape.points.length === points.length;
+  const shape = isUnchanged
+    ? before.shape
+    : { piece, points, holes: piece.holes?.map(trace) ?? [] };
+  drawings.set(piece, { level, shape });
+  return shape;
+};
+
+/** Splits off the `count` pieces of the lowest score. */
+const splitLowest = (pieces: Piece[], scores: Float64Array, count: number): [Piece[], Piece[]] => {
+  const sorted = scores.slice().sort();
+  const cut = sorted[count] ?? Infinity;
+  let tiesAllowed = count - sorted.indexOf(cut);
+  const [lowest, rest]: [Piece[], Piece[]] = [[], []];
+  pieces.forEach((piece, index) => {
+    const score = scores[index] ?? 0;
+    (score < cut || (score === cut && tiesAllowed-- > 0) ? lowest : rest).push(piece);
+  });
+  return [lowest, rest];
+};
+
+/** The nearest get half the places, or all if so many are near. The largest get the rest. */
+const choose = (pieces: Piece[], limit: number, from: Position): Piece[] => {
+  if (pieces.length <= limit) return pieces;
+  const squeeze = Math.cos(from.lat * RADIANS);
+  const distances = new Float64Array(
+    pieces.map(({ box }) => {
+      const lon = lonNear(from.lon, (box[0] + box[2]) / 2);
+      return Math.hypot(
+        Math.max(0, box[0] - lon, lon - box[2]) * squeeze,
+        Math.max(0, box[1] - from.lat, from.lat - box[3]),
+      );
+    }),
+  );
+  const nearCount = distances.filter((distance) => distance < NEAR_DEGREES).length;
+  const places = Math.min(limit, Math.max(limit / 2, nearCount));
+  const [nearest, further] = splitLowest(pieces, distances, places);
+  const smallness = new Float64Array(further.map(({ box }) => box[0] - box[2] + box[1] - box[3]));
+  return nearest.concat(splitLowest(further, smallness, limit - places)[0]);
+};
+
+/** What to hand the map, simplified to within a pixel. `isPartial` when there was too much. */
+export const shapesInView = (
+  indexes: readonly ShapeIndex[],
+  { bounds: [west, south, east, north], centre, zoom }: Framing & { bounds: Bounds },
+  balloon: Position | null,
+): { shapes: DrawnShape[]; isPartial: boolean } => {
+  const [across, up] = [(east - west) * MARGIN, (north - south) * MARGIN];
+  const reach: Bounds = [west - across, south - up, east + across, north + up];
+  const found = indexes.flatMap((search) => search(reach)).filter(({ isRepeat }) => !isRepeat);
+  const isInReach = ({ lat, lon }: Position) =>
+    lat >= reach[1] &&
+    lat <= reach[3] &&
+    Math.abs(lonNear(lon, centre.lon) - centre.lon) <= (reach[2] - reach[0]) / 2;
+  const from = balloon && isInReach(balloon) ? balloon : centre;
+  const chosen = [
+    ...choose(
+      found.filter(({ kind }) => kind !== "point"),
+      MAX_DRAWN.outlines,
+      from,
+    ),
+    ...choose(
+      found.filter(({ kind }) => kind === "point"),
+      MAX_DRAWN.points,
+      from,
+    ),
+  ];
+  return {
+    shapes: chosen.map((piece) => draw(piece, Math.ceil(zoom))),
+    isPartial: chosen.length < found.length,
+  };
+};
