@@ -10,6 +10,8 @@ export type LiveState = Sharing & {
   /** Known even without signal. Null unless shared with the crew. */
   crewUrl: string | null;
   watchers: number;
+  /** A flight has stopped, and its crew has yet to be sent where. It goes once there is signal. */
+  owesLastPosition: boolean;
 };
 
 export type GroupPilot = {

@@ -75,6 +75,17 @@ CREATE TABLE `recordings` (
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `shares` (
+	`write_key` text PRIMARY KEY NOT NULL,
+	`flight_id` text NOT NULL,
+	`server_url` text NOT NULL,
+	`with_crew` integer NOT NULL,
+	`group_code` text NOT NULL,
+	`balloon_name` text NOT NULL,
+	`stage` text NOT NULL,
+	`farewells` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `track_points` (
 	`flight_id` text NOT NULL,
 	`t` integer NOT NULL,
