@@ -1,0 +1,28 @@
+import { openMeteoReply } from "@crownline/dev/forecast/openMeteoStandIn";
+import type { Clock } from "@crownline/server/clock";
+import { once } from "node:events";
+import { createServer, type ServerResponse } from "node:http";
+import type { AddressInfo } from "node:net";
+
+type Answer = (response: ServerResponse, soundReply: string) => void;
+
+const answerSoundly: Answer = (response, soundReply) => response.end(soundReply);
+
+/** Made-up weather on loopback, with a record of what was asked and a way to misbehave. */
+export const startOpenMeteoStandIn = async (clock: Clock = Date) => {
+  const calls: URLSearchParams[] = [];
+  let answer = answerSoundly;
+  const server = createServer((request, response) => {
+    const query = new URLSearchParams(request.url?.split("?")[1]);
+    calls.push(query);
+    answer(response, JSON.stringify(openMeteoReply(query, clock.now())));
+  }).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1/forecast`,
+    calls,
+    placesAsked: () => calls.flatMap((query) => query.get("latitude")?.split(",")).length,
+    answerWith: (next = answerSoundly) => void (answer = next),
+    close: () => server.close().closeAllConnections(),
+  };
+};
