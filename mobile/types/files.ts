@@ -1,9 +1,6 @@
-export type PickedFile = {
-  name: string;
-  sizeBytes: number;
-  /** Reads `length` bytes from `offset`, or fewer at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>;
-};
+import type { ByteSource } from "@crownline/core/formats/byteSource";
+
+export type PickedFile = ByteSource & { name: string };
 
 /** Offers every kind of file. Empty when the pilot cancels. */
 export type FilePicker = { pick(options: { multiple: boolean }): Promise<PickedFile[]> };

@@ -75,6 +75,10 @@ CREATE TABLE `recordings` (
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `restores` (
+	`settings` text
+);
+--> statement-breakpoint
 CREATE TABLE `shares` (
 	`write_key` text PRIMARY KEY NOT NULL,
 	`flight_id` text NOT NULL,

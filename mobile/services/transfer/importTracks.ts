@@ -1,0 +1,79 @@
+import type { Position } from "@crownline/core/flight/track";
+import { Cancelled, type Progress, stretch } from "@crownline/core/formats/progress";
+import { Refusal } from "@crownline/core/formats/refusal";
+import type { FoundFlight } from "@crownline/core/formats/track/findFlights";
+import { readTrackFile } from "@crownline/core/formats/track/readTrackFile";
+import { type NamedPlace, namesNear } from "@crownline/core/logbook/places";
+import type { Balloon } from "@crownline/core/records/balloon";
+import type { Flight } from "@crownline/core/records/flight";
+import type { PickedFile } from "../../types/files";
+import type { Foundation } from "../foundation";
+import { listBalloons } from "../storage/balloons";
+import { listNamedPlaces } from "../storage/flights";
+import { addFlightUnlessLogged } from "../storage/transferredFlights";
+
+type Needs = Pick<Foundation, "database" | "newId" | "crashReports">;
+
+export type ImportResult = { fileName: string } & (
+  | { outcome: "added" | "toReview" | "alreadyLogged"; flight: Flight }
+  | { outcome: "refused"; reason: string }
+);
+
+const lettersOf = (registration: string) => registration.replace(/[\s-]/g, "").toUpperCase();
+
+/** Fills in what the logbook knows already: the balloon, and the names of places flown before. */
+const recognise = (
+  { flight, first, last }: FoundFlight,
+  balloons: readonly Balloon[],
+  places: readonly NamedPlace[],
+): FoundFlight["flight"] => {
+  const letters = lettersOf(flight.balloonRegistration);
+  const balloon = balloons.find(
+    (each) => letters !== "" && lettersOf(each.registration) === letters,
+  );
+  const nameAt = (position: Position) => namesNear(position, places)[0] ?? "";
+  return {
+    ...flight,
+    site: flight.site || nameAt(first),
+    landingPlace: flight.landingPlace || nameAt(last),
+    ...(balloon && {
+      balloonId: balloon.id,
+      balloonName: balloon.name,
+      balloonRegistration: balloon.registration,
+    }),
+  };
+};
+
+/** A result for each flight found or file refused. Cancelling keeps the flights added so far. */
+export const importTracks = async (
+  { database, newId, crashReports }: Needs,
+  files: readonly PickedFile[],
+  progress: Progress,
+): Promise<ImportResult[]> => {
+  const [balloons, places] = await Promise.all([listBalloons(database), listNamedPlaces(database)]);
+  const results: ImportResult[] = [];
+
+  const reasonFor = (error: unknown): string => {
+    if (error instanceof Refusal) return error.message;
+    if (error instanceof Cancelled) return "The import was cancelled.";
+    crashReports.report(error, "import");
+    return "This file could not be read or saved. Check that the phone has free space.";
+  };
+
+  for (const [index, file] of files.entries()) {
+    const fileName = file.name;
+    const fileProgress = stretch(progress, index / files.length, (index + 1) / files.length);
+    try {
+      for (const found of await readTrackFile(file, fileProgress)) {
+        const notes = `Imported from ${fileName}`;
+        const flight = { ...recognise(found, balloons, places), id: newId(), notes };
+        const isNew = await addFlightUnlessLogged(database, flight, found.points);
+        const outcome = flight.status === "saved" ? "added" : "toReview";
+        results.push({ fileName, flight, outcome: isNew ? outcome : "alreadyLogged" });
+      }
+    } catch (error) {
+      results.push({ fileName, outcome: "refused", reason: reasonFor(error) });
+    }
+  }
+  return results;
+};
