@@ -1,6 +1,9 @@
 // Feeds a recorded flight to the real recorder and SQLite, on the file's own clock.
+import { trimPoints } from "@crownline/core/flight/figures";
+import { measureWinds } from "@crownline/core/flight/winds";
 import { toIso } from "@crownline/core/time";
 import { findFlight } from "@crownline/mobile/services/storage/flights";
+import { loadPoints } from "@crownline/mobile/services/storage/trackPoints";
 import { readFile } from "node:fs/promises";
 import { createManualClock } from "../test/stand-ins/manualClock";
 import { openRecorderRig } from "../test/stand-ins/recorderRig";
@@ -11,7 +14,7 @@ const isoOrNull = (t: number | null) => (t === null ? null : toIso(t));
 const replay = async (path: string | undefined) => {
   if (!path) throw new Error("Usage: npm run -s replay -- FILE.csv");
   const readings = readReplayFile(await readFile(path, "utf8"));
-  const { recorder, database, feed } = await openRecorderRig({
+  const { recorder, database, settings, feed } = await openRecorderRig({
     clock: createManualClock(readings[0]?.t),
   });
   const flightId = await recorder.start({ balloon: null, passengers: 0 });
@@ -21,6 +24,11 @@ const replay = async (path: string | undefined) => {
 
   const flight = await findFlight(database, flightId);
   if (!flight) throw new Error("The recorder stored no flight.");
+  const flown = trimPoints(
+    await loadPoints(database, flightId),
+    flight.takeoffAt,
+    flight.landingAt,
+  );
   return {
     takeoffAt: isoOrNull(flight.takeoffAt),
     landingAt: isoOrNull(flight.landingAt),
@@ -30,6 +38,9 @@ const replay = async (path: string | undefined) => {
     maxAltM: flight.maxAltM,
     maxClimbMs: flight.maxClimbMs,
     maxSinkMs: flight.maxSinkMs,
+    winds: measureWinds(flown, settings.getState().bandHeightM).map(
+      ({ fromAltM, towardsDeg, speedMs }) => ({ fromAltM, towardsDeg, speedMs }),
+    ),
   };
 };
 

@@ -1,5 +1,6 @@
+import { type Detection, flightAtEnd } from "./detector";
 import type { Fix, TrackPoint } from "./track";
-import { conclude, type Detection, newTracker, trackFix } from "./tracker";
+import { newTracker, trackFix } from "./tracker";
 
 /** Reads a finished recording as the recorder would have. Both times are null without a take-off. */
 export const analyseRecording = (
@@ -11,5 +12,6 @@ export const analyseRecording = (
     const point = trackFix(tracker, reading, reading.pressureHpa);
     if (point) points.push(point);
   }
-  return { points, ...conclude(tracker) };
+  const { takeoffAt, landingAt, landings } = flightAtEnd(tracker.state.detector, tracker.recent);
+  return { points, takeoffAt, landingAt, landings };
 };

@@ -1,3 +1,5 @@
+import { SECOND_MS } from "../time";
+
 type Timed = { t: number };
 
 /** The index of the first item at or after `t`, or the length if there is none. */
@@ -11,6 +13,11 @@ export const indexAt = (series: readonly Timed[], t: number): number => {
   }
   return low;
 };
+
+export const atOrBefore = <Item extends Timed>(
+  series: readonly Item[],
+  t: number,
+): Item | undefined => series[indexAt(series, t + 1) - 1];
 
 export const since = <Item extends Timed>(series: readonly Item[], t: number): Item[] =>
   series.slice(indexAt(series, t));
@@ -26,7 +33,7 @@ export const climbMs = (series: readonly (Timed & { altM: number })[]): number =
   let sumTT = 0;
   let sumTAlt = 0;
   for (const { t, altM } of series) {
-    const seconds = (t - start) / 1000;
+    const seconds = (t - start) / SECOND_MS;
     sumT += seconds;
     sumAlt += altM;
     sumTT += seconds * seconds;

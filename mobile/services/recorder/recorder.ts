@@ -1,213 +1,111 @@
-import { flightFigures } from "@crownline/core/flight/figures";
-import { indexAt, since } from "@crownline/core/flight/series";
-import type { TrackPoint } from "@crownline/core/flight/track";
-import {
-  conclude,
-  MEMORY_MS,
-  newTracker,
-  type Tracker,
-  trackFix,
-} from "@crownline/core/flight/tracker";
+import { newOuting } from "@crownline/core/flight/outing";
 import { blankFlight } from "@crownline/core/records/flight";
-import { MINUTE_MS, SECOND_MS } from "@crownline/core/time";
-import { eq } from "drizzle-orm";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { Foundation } from "../foundation";
 import { createQueue } from "../queue";
-import { findFlight } from "../storage/flights";
-import { flights } from "../storage/tables/flights";
-import { recordings } from "../storage/tables/recordings";
-import { insertPoints, loadPoints } from "../storage/trackPoints";
-import type { Recorder, RecorderEvent, Recording } from "./types";
+import { insertRecording, loadRecording } from "../storage/recordings";
+import { createActiveFlight, type FlightNeeds } from "./activeFlight";
+import { alertOnLanding } from "./landingAlert";
+import { createSensors, type SensorNeeds } from "./sensors";
+import type { Recorder, RecorderEvent } from "./types";
 
-type Needs = Pick<
-  Foundation,
-  | "database"
-  | "settings"
-  | "clock"
-  | "newId"
-  | "inFront"
-  | "location"
-  | "barometer"
-  | "alerts"
-  | "crashReports"
->;
-type Active = {
-  flightId: string;
-  startedAt: number;
-  tracker: Tracker;
-  stopsAt: number | null;
-  stoppedAt: number | null;
-};
+type Needs = FlightNeeds & SensorNeeds & Pick<Foundation, "newId" | "alerts">;
 
+/** Goes on with the flight that SQLite holds, if there is one. */
 export const openRecorder = async (needs: Needs): Promise<Recorder> => {
-  const { database, settings, clock, location, barometer } = needs;
-  const store = createStore<Recording | null>(() => null);
+  const { database, clock, crashReports } = needs;
+  const sensors = createSensors(needs);
+  const resumed = await loadRecording(database);
+  let active = resumed && createActiveFlight(needs, sensors, resumed);
+
+  const { setState, ...recording } = createStore(() => active?.view() ?? null);
   const listeners = new Set<(event: RecorderEvent) => void>();
   const enqueue = createQueue();
-  const pressures: { t: number; pressureHpa: number }[] = [];
-  let active: Active | null = null;
+  alertOnLanding(needs, recording);
 
-  const publish = () => {
-    if (!active) return store.setState(null, true);
-    const { flightId, startedAt, stopsAt, stoppedAt, tracker } = active;
-    const { takeoffAt, landingAt } = tracker.state.detector;
-    const latest = tracker.recent.at(-1) ?? null;
-    const silence = clock.now() - (latest?.t ?? startedAt);
-    store.setState(
-      {
-        flightId,
-        startedAt,
-        stopsAt,
-        takeoffAt,
-        landingAt,
-        latest,
-        storageFailing: false,
-        phase: stoppedAt ? "watching" : landingAt ? "landed" : takeoffAt ? "flying" : "waiting",
-        gps: latest
-          ? silence > 15 * SECOND_MS
-            ? "weak"
-            : "good"
-          : silence > MINUTE_MS
-            ? "noFirstFix"
-            : "searching",
-      },
-      true,
-    );
+  // A fault in a screen, or in the live link, must not reach the recording.
+  const guarded = (work: () => void) => {
+    try {
+      work();
+    } catch (error) {
+      crashReports.report(error, "recorder");
+    }
   };
-  const startSensors = async () => {
-    barometer.listen((reading) => {
-      if (pressures.push(reading) > 600) pressures.shift();
+
+  const tell = (event: RecorderEvent) =>
+    listeners.forEach((listener) => guarded(() => listener(event)));
+
+  /** Listeners to "points" see the new state, and listeners to "stopped" the flight that it ends. */
+  const publish = async () => {
+    if (!active) return;
+    const news = active.takeNews();
+    const view = active.view();
+    const stopped = news.some((event) => event.type === "stopped");
+    if (stopped || !view) news.forEach(tell);
+    if (!shallow(view, recording.getState())) guarded(() => setState(view, true));
+    if (!view) {
+      active = null;
+      await sensors.stop();
+    } else if (!stopped) news.forEach(tell);
+  };
+
+  const update = (change?: () => void) =>
+    enqueue(async () => {
+      if (change) guarded(change);
+      await active?.save();
+      await publish();
     });
-    await location.startTracking();
-  };
-  const toReview = async (flight: Active, t: number, automatic: boolean) => {
-    const { flightId } = flight;
-    const found = conclude(flight.tracker);
-    const figures = flightFigures(
-      await loadPoints(database, flightId),
-      found.takeoffAt,
-      found.landingAt,
-    );
-    await database.run((orm) =>
-      orm
-        .update(flights)
-        .set({ status: "review", stoppedAt: t, ...found, ...figures })
-        .where(eq(flights.id, flightId)),
-    );
-    flight.stoppedAt = t;
-    flight.stopsAt = null;
-    listeners.forEach((listener) =>
-      listener({ type: "stopped", flightId, t, landingAt: found.landingAt, automatic }),
-    );
+
+  const end = async () => {
+    try {
+      await active?.end();
+    } finally {
+      await publish();
+    }
   };
 
-  const [stored] = await database.run((orm) => orm.select().from(recordings));
-  const resumed = stored && (await findFlight(database, stored.flightId));
-  if (stored && resumed) {
-    const points = await loadPoints(database, resumed.id);
-    const recent = since(points, (points.at(-1)?.t ?? 0) - MEMORY_MS);
-    active = {
-      ...stored,
-      startedAt: resumed.startedAt,
-      stoppedAt: resumed.stoppedAt,
-      tracker: { state: stored.tracker, recent },
+  const start: Recorder["start"] = async ({ balloon, passengers }) => {
+    const current = recording.getState();
+    if (current && current.phase !== "watching") return current.flightId;
+    await end();
+    const flight = {
+      ...blankFlight(needs.newId(), "recording", Math.round(clock.now())),
+      balloonId: balloon?.id ?? null,
+      balloonName: balloon?.name ?? "",
+      balloonRegistration: balloon?.registration ?? "",
+      passengers,
     };
-    publish();
-    void startSensors();
-  }
+    const outing = newOuting(flight.id, flight.startedAt);
+    try {
+      await sensors.start();
+      await insertRecording(database, flight, outing);
+    } catch (error) {
+      await sensors.stop();
+      throw error;
+    }
+    active = createActiveFlight(needs, sensors, outing);
+    await publish();
+    return flight.id;
+  };
+
+  await update();
+  if (active) sensors.resume();
 
   return {
-    recording: store,
+    recording,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    start: ({ balloon, passengers }) =>
-      enqueue(async () => {
-        const flight = {
-          ...blankFlight(needs.newId(), "recording", Math.round(clock.now())),
-          balloonId: balloon?.id ?? null,
-          balloonName: balloon?.name ?? "",
-          balloonRegistration: balloon?.registration ?? "",
-          passengers,
-        };
-        const tracker = newTracker();
-        await database.transaction(async (orm) => {
-          await orm.delete(recordings);
-          await orm.insert(flights).values(flight);
-          await orm.insert(recordings).values({ flightId: flight.id, tracker: tracker.state });
-        });
-        active = {
-          flightId: flight.id,
-          startedAt: flight.startedAt,
-          tracker,
-          stopsAt: null,
-          stoppedAt: null,
-        };
-        publish();
-        await startSensors();
-        return flight.id;
-      }),
-    deliver: (fixes) =>
-      enqueue(async () => {
-        const flight = active;
-        if (!flight) return;
-        const { flightId, tracker } = flight;
-        const points: TrackPoint[] = [];
-        for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
-          const before = tracker.state.detector.landingAt;
-          const point = trackFix(
-            tracker,
-            fix,
-            pressures[indexAt(pressures, fix.t - 500)]?.pressureHpa ?? null,
-          );
-          if (point) points.push(point);
-          if (tracker.state.detector.landingAt === null) flight.stopsAt = null;
-          else if (before === null && settings.getState().autoLanding)
-            flight.stopsAt = fix.t + MINUTE_MS;
-        }
-        const last = points.at(-1);
-        if (!last) return;
-        const resumes = flight.stoppedAt !== null && tracker.state.detector.landingAt === null;
-        await database.transaction(async (orm, connection) => {
-          await insertPoints(connection, flightId, points);
-          await orm.update(recordings).set({ tracker: tracker.state, stopsAt: flight.stopsAt });
-          if (resumes)
-            await orm
-              .update(flights)
-              .set({ status: "recording", stoppedAt: null })
-              .where(eq(flights.id, flightId));
-        });
-        if (resumes) flight.stoppedAt = null;
-        publish();
-        listeners.forEach((listener) => listener({ type: "points", flightId, points }));
-        if (flight.stopsAt !== null && last.t >= flight.stopsAt) {
-          await toReview(flight, flight.stopsAt, true);
-          publish();
-        }
-      }),
-    tick: () =>
-      enqueue(async () => {
-        if (active?.stopsAt && clock.now() >= active.stopsAt)
-          await toReview(active, active.stopsAt, true);
-        publish();
-      }).catch((error: unknown) => needs.crashReports.report(error, "recorder")),
-    keepRecording: () =>
-      enqueue(async () => {
-        await database.run((orm) => orm.update(recordings).set({ stopsAt: null }));
-        if (active) active.stopsAt = null;
-        publish();
-      }),
-    stop: () =>
-      enqueue(async () => {
-        if (!active) return;
-        if (active.stoppedAt === null) await toReview(active, Math.round(clock.now()), false);
-        await database.run((orm) => orm.delete(recordings));
-        active = null;
-        publish();
-        barometer.stop();
-        await location.stopTracking();
-      }),
+    start: (plan) => enqueue(() => start(plan)),
+    deliver: async (fixes) => {
+      await update(() => active?.take(fixes));
+      // The system goes on delivering if the app died between ending a flight and ending tracking.
+      await enqueue(async () => (active ? undefined : sensors.stop()));
+    },
+    tick: () => update(),
+    keepRecording: () => update(() => active?.keep()),
+    stop: () => enqueue(end),
   };
 };

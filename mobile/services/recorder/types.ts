@@ -16,20 +16,25 @@ export type Recording = {
   /** When the countdown ends, while one runs. */
   stopsAt: number | null;
   latest: TrackPoint | null;
+  /** With "wrongDate" the flight is still recorded, dated by the phone's clock. */
   gps: "good" | "searching" | "noFirstFix" | "weak" | "wrongDate";
   storageFailing: boolean;
 };
 
-/** Each event follows the write that it tells of. */
+/**
+ * Each event follows the write that it tells of. While `storageFailing`, points are told of from
+ * memory, so that a full disk blinds neither pilot nor crew. They always come in order of time.
+ */
 export type RecorderEvent =
   | { type: "points"; flightId: string; points: readonly TrackPoint[] }
+  /** `landingAt` is null unless a touchdown was seen. */
   | { type: "stopped"; flightId: string; t: number; landingAt: number | null; automatic: boolean };
 
 export type Recorder = {
   /** Null when nothing is being recorded or watched. */
   recording: Watchable<Recording | null>;
   subscribe(listener: (event: RecorderEvent) => void): () => void;
-  /** Resolves to the new flight's id. */
+  /** Resolves to the new flight's id, or to that of the flight that is recording already. */
   start(plan: { balloon: Balloon | null; passengers: number }): Promise<string>;
   deliver(fixes: readonly Fix[]): Promise<void>;
   /** Acts on deadlines that have passed without a fix. Never rejects. */

@@ -72,6 +72,8 @@ CREATE TABLE `recordings` (
 	`flight_id` text PRIMARY KEY NOT NULL,
 	`tracker` text NOT NULL,
 	`stops_at` integer,
+	`kept_landing_at` integer,
+	`date_shift_ms` integer NOT NULL,
 	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

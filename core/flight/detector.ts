@@ -1,0 +1,104 @@
+// A recording is a row of movements with rests between them. The flight is made of those
+// movements that look most like flying, so a drive counts only when there is nothing better.
+import { SECOND_MS } from "../time";
+import { judgeMotion, type Motion } from "./motion";
+import { haltedAt, movingSince, REST_MS, restingSince } from "./rest";
+import { since } from "./series";
+import type { TrackPoint } from "./track";
+
+const LIKENESS = { drive: 0, unproven: 1, flight: 2 };
+/** The steep climb or sink that proves a flight, in multiples of what noise could explain. */
+const PROOF_HEIGHTS = { unproven: 2, drive: 4 };
+export const COUNTDOWN_MS = 60 * SECOND_MS;
+/** Moving on this soon after a landing, before its countdown is over, needs no new proof. */
+const GOES_ON_WITHIN_MS = REST_MS + COUNTDOWN_MS;
+
+type Kind = keyof typeof LIKENESS;
+
+export type Detection = { takeoffAt: number | null; landingAt: number | null; landings: number };
+
+export type Detector = {
+  /** The finished movements of the best kind so far, taken together. */
+  best: { kind: Kind; takeoffAt: number; landingAt: number; landings: number } | null;
+  movement: { kind: Kind; since: number } | null;
+  /** When the last movement of any kind ended. */
+  restedAt: number | null;
+};
+
+const NO_FLIGHT: Detection = { takeoffAt: null, landingAt: null, landings: 0 };
+
+export const newDetector = (): Detector => ({ best: null, movement: null, restedAt: null });
+
+const kindAfter = (kind: Kind, motion: Motion): Kind => {
+  if (kind === "flight" || motion.steepHeights >= PROOF_HEIGHTS[kind]) return "flight";
+  return motion.driving ? "drive" : kind;
+};
+
+/** What `best` becomes if the movement under way ends at `landingAt`. */
+const bestAfter = ({ best, movement }: Detector, landingAt: number): Detector["best"] => {
+  if (!movement) return best;
+  const { kind } = movement;
+  if (!best || LIKENESS[kind] > LIKENESS[best.kind])
+    return { kind, takeoffAt: movement.since, landingAt, landings: 1 };
+  const goesOn = kind !== "drive" && movement.since - best.landingAt <= GOES_ON_WITHIN_MS;
+  return kind === best.kind || goesOn ? { ...best, landingAt, landings: best.landings + 1 } : best;
+};
+
+/** Takes in the latest minutes of track, which end at `now`. */
+export const detect = (
+  detector: Detector,
+  points: readonly TrackPoint[],
+  now: TrackPoint,
+): void => {
+  const { movement } = detector;
+  if (!movement) {
+    const resting = since(points, detector.restedAt ?? -Infinity);
+    const motion = judgeMotion(resting, now);
+    const kind = kindAfter("unproven", motion);
+    // A balloon that was becalmed, or stood on a summit, leaves by sinking.
+    if (motion.takingOff || kind === "flight")
+      detector.movement = { kind, since: movingSince(resting, now) };
+    return;
+  }
+  if (movement.kind !== "flight")
+    movement.kind = kindAfter(
+      movement.kind,
+      judgeMotion(since(points, detector.restedAt ?? -Infinity), now),
+    );
+  const restedAt = restingSince(since(points, movement.since), now);
+  if (restedAt === null) return;
+  detector.best = bestAfter(detector, restedAt);
+  detector.movement = null;
+  detector.restedAt = restedAt;
+};
+
+export const isDriving = ({ movement }: Detector): boolean => movement?.kind === "drive";
+
+/** The flight so far, with no landing while it is in the air. A drive may yet be followed by one. */
+export const flightSoFar = (detector: Detector): Detection => {
+  const flight = bestAfter(detector, Infinity);
+  if (!flight || flight.kind === "drive") return NO_FLIGHT;
+  const { takeoffAt, landingAt, landings } = flight;
+  return landingAt === Infinity
+    ? { takeoffAt, landingAt: null, landings: landings - 1 }
+    : { takeoffAt, landingAt, landings };
+};
+
+/** The flight, if the recording ends here. Without a touchdown, it lasts to the last point. */
+export const flightAtEnd = (
+  detector: Detector,
+  points: readonly TrackPoint[],
+): Detection & { touchedDown: boolean } => {
+  const now = points.at(-1);
+  const { movement } = detector;
+  const touchdownAt = now && movement ? haltedAt(since(points, movement.since), now) : null;
+  const flight = now && bestAfter(detector, touchdownAt ?? now.t);
+  if (!flight) return { ...NO_FLIGHT, touchedDown: false };
+  const { takeoffAt, landingAt, landings } = flight;
+  return {
+    takeoffAt,
+    landingAt,
+    landings,
+    touchedDown: touchdownAt !== null || flight === detector.best,
+  };
+};

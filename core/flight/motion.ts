@@ -1,0 +1,120 @@
+// What the last minutes of a track say about how it is moving.
+import { SECOND_MS } from "../time";
+import { distanceM } from "./geo";
+import type { TrackPoint } from "./track";
+
+const TAKEOFF = { speedMs: 2, climbMs: 0.5, heldS: 20 };
+/** A change of height that the sensor's own wandering does not reach. */
+const SURE_HEIGHT_M = { barometer: 10, gps: 16 };
+/** No road is this steep, and no car climbs this fast. */
+const BALLOON = { gradient: 0.2, climbMs: 2.5 };
+const ROAD = { speedMs: 12, reachedWithinS: 60 };
+
+/** Slower climbs take longer to show through the noise. */
+const CLIMB_WINDOWS_S = [20, 40, 80, 160];
+const LOOK_BACK_MS = 170 * SECOND_MS;
+const STRIDE_MS = 3.5 * SECOND_MS;
+const FEWEST_STRIDES = 3;
+const ACCURACY_M = { sharp: 5, blurred: 15 };
+
+/** A few seconds of track. */
+type Stride = { from: TrackPoint; to: TrackPoint; speedMs: number; climbMs: number };
+
+const secondsOf = ({ from, to }: Pick<Stride, "from" | "to">) => (to.t - from.t) / SECOND_MS;
+
+const strideBetween = (from: TrackPoint, to: TrackPoint): Stride => {
+  const seconds = secondsOf({ from, to });
+  return {
+    from,
+    to,
+    speedMs: distanceM(from, to) / seconds,
+    climbMs: (to.altM - from.altM) / seconds,
+  };
+};
+
+/** From 1 to 3: how much more evidence a poor signal calls for. */
+export const blurOf = ({ accuracyM }: TrackPoint): number =>
+  Math.min(Math.max(accuracyM, ACCURACY_M.sharp), ACCURACY_M.blurred) / ACCURACY_M.sharp;
+
+/** Newest first. */
+const latestStrides = (points: readonly TrackPoint[], now: TrackPoint) => {
+  const strides: Stride[] = [];
+  let to = now;
+  for (let index = points.length - 1; index >= 0; index--) {
+    const from = points[index];
+    if (!from || to.t - from.t < STRIDE_MS) continue;
+    strides.push(strideBetween(from, to));
+    if (now.t - from.t > LOOK_BACK_MS && strides.length >= FEWEST_STRIDES) break;
+    to = from;
+  }
+  return strides;
+};
+
+const windowOf = (strides: readonly Stride[], now: TrackPoint, seconds: number) => {
+  const end = strides.findIndex(
+    ({ from }, index) => index >= FEWEST_STRIDES - 1 && now.t - from.t >= seconds * SECOND_MS,
+  );
+  const oldest = strides[end];
+  return oldest && { whole: strideBetween(oldest.from, now), parts: strides.slice(0, end + 1) };
+};
+
+type Window = NonNullable<ReturnType<typeof windowOf>>;
+
+/** The rate kept up over a window and in three quarters of its strides. A jump holds none. */
+const held = ({ whole, parts }: Window, rateOf: (stride: Stride) => number) =>
+  Math.min(
+    rateOf(whole),
+    Float64Array.from(parts.map(rateOf)).sort()[(parts.length - 1) >> 2] ?? 0,
+  );
+
+const heldSpeedMs = (window: Window | undefined) =>
+  window ? held(window, (stride) => stride.speedMs) : 0;
+
+const climbOver = (window: Window) => {
+  const { whole, parts } = window;
+  const rateMs = held(window, (stride) => stride.climbMs * Math.sign(whole.climbMs));
+  const sureM = parts.every(({ from, to }) => from.baroAltM !== null && to.baroAltM !== null)
+    ? SURE_HEIGHT_M.barometer
+    : SURE_HEIGHT_M.gps * blurOf(whole.to);
+  // Along the path, since hairpin bends make a road look steep from end to end.
+  const speedMs = parts.reduce((sum, stride) => sum + stride.speedMs, 0) / parts.length;
+  return {
+    sureHeights: rateMs > TAKEOFF.climbMs ? (rateMs * secondsOf(whole)) / sureM : 0,
+    isUp: whole.climbMs > 0,
+    isSteep: rateMs > Math.min(BALLOON.gradient * speedMs, BALLOON.climbMs),
+  };
+};
+
+/** Wind changes a balloon's speed with height. A car gets up to speed, and brakes, on the level. */
+const isDriving = (strides: readonly Stride[], now: TrackPoint) => {
+  const lately = windowOf(strides, now, ROAD.reachedWithinS);
+  if (!lately || Math.abs(lately.whole.climbMs) > TAKEOFF.climbMs) return false;
+  const fast = lately.parts.filter((stride) => stride.speedMs > ROAD.speedMs);
+  return (
+    fast.length >= FEWEST_STRIDES &&
+    fast.reduce((sum, stride) => sum + secondsOf(stride), 0) >= TAKEOFF.heldS &&
+    lately.parts.some((stride) => stride.speedMs < ROAD.speedMs / 2)
+  );
+};
+
+export type Motion = {
+  /** Fast enough, or climbing fast enough, for a take-off. */
+  takingOff: boolean;
+  /** The climb or sink that no road could explain, in multiples of what noise could. */
+  steepHeights: number;
+  driving: boolean;
+};
+
+export const judgeMotion = (points: readonly TrackPoint[], now: TrackPoint): Motion => {
+  const strides = latestStrides(points, now);
+  const climbs = CLIMB_WINDOWS_S.flatMap((seconds) => windowOf(strides, now, seconds) ?? []).map(
+    climbOver,
+  );
+  return {
+    takingOff:
+      heldSpeedMs(windowOf(strides, now, TAKEOFF.heldS * blurOf(now))) > TAKEOFF.speedMs ||
+      climbs.some((climb) => climb.isUp && climb.sureHeights >= 1),
+    steepHeights: Math.max(0, ...climbs.map((climb) => (climb.isSteep ? climb.sureHeights : 0))),
+    driving: isDriving(strides, now),
+  };
+};
