@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from "../../time";
 import { OWN_GPX } from "../export/gpx";
 import type { Progress } from "../progress";
 import { Refusal } from "../refusal";
-import { type LoggedFix, loggedFix, type TrackLog } from "./trackLog";
+import { loggedFix, type TrackLog } from "./trackLog";
 
 const CHUNK_LETTERS = 128 * 1024;
 

@@ -6,6 +6,9 @@ import type { Database } from "./database";
 import { flights } from "./tables/flights";
 import { insertPoints } from "./trackPoints";
 
+export const listFlightIds = async (database: Database): Promise<string[]> =>
+  (await database.run((orm) => orm.select({ id: flights.id }).from(flights))).map(({ id }) => id);
+
 /** Every saved flight, oldest first. */
 export const listLoggedFlights = (database: Database): Promise<LoggedFlight[]> => {
   const { outline, takeoffAt, landingAt, ...others } = getTableColumns(flights);

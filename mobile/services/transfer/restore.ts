@@ -7,6 +7,7 @@ import type { Settings } from "@crownline/core/records/settings";
 import type { Runtime } from "../runtime";
 import { countRows } from "../storage/backupTables";
 import { findRestore, forgetRestore, type Refill, replaceRecords } from "../storage/restore";
+import { listFlightIds } from "../storage/transferredFlights";
 
 type Needs = Pick<Runtime, "database" | "settings" | "recorder" | "tiles" | "crashReports">;
 
@@ -18,9 +19,13 @@ export type CheckedBackup = {
   createdAt: number;
   inBackup: RecordCounts;
   onPhone: RecordCounts;
+  /** How many of the phone's flights the backup does not hold. */
+  flightsLost: number;
   /** Null when they are the same as the phone's. */
   sharing: SharingSettings | null;
 };
+
+export type RestoreOrder = CheckedBackup & { withSharing: boolean };
 
 const sharingOf = ({ shareWithCrew, groupCode, serverUrl }: Settings): SharingSettings => ({
   shareWithCrew,
@@ -43,12 +48,23 @@ export const checkBackup = async (
 ): Promise<CheckedBackup> => {
   refuseDuringFlight(needs);
   const inBackup: RecordCounts = {};
-  const count = ({ type }: BackupRecord) => void (inBackup[type] = (inBackup[type] ?? 0) + 1);
+  const onlyOnPhone = new Set(await listFlightIds(needs.database));
+  const count = ({ type, value }: BackupRecord) => {
+    inBackup[type] = (inBackup[type] ?? 0) + 1;
+    if (type === "flight") onlyOnPhone.delete(value.id);
+  };
   const { createdAt, settings } = await readBackup(file, count, progress);
   const sharing = sharingOf(settings);
   const isSame = JSON.stringify(sharing) === JSON.stringify(sharingOf(needs.settings.getState()));
   const onPhone = await countRows(needs.database);
-  return { file, createdAt, inBackup, onPhone, sharing: isSame ? null : sharing };
+  return {
+    file,
+    createdAt,
+    inBackup,
+    onPhone,
+    flightsLost: onlyOnPhone.size,
+    sharing: isSame ? null : sharing,
+  };
 };
 
 /** What was under way when the backup was made does not start again by itself. */
@@ -78,8 +94,7 @@ export const settleRestore = async ({ database, settings }: Needs): Promise<bool
 /** If this rejects, nothing has changed. */
 export const restoreBackup = async (
   needs: Needs,
-  { file, createdAt }: CheckedBackup,
-  { withSharing }: { withSharing: boolean },
+  { file, createdAt, withSharing }: RestoreOrder,
   progress: Progress,
 ): Promise<void> => {
   const refill: Refill = async (store) => {
