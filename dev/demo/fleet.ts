@@ -1,0 +1,40 @@
+import type { Balloon } from "@crownline/core/records/balloon";
+
+export const DEMO_BALLOONS: [Balloon, ...Balloon[]] = [
+  {
+    id: "demo-morning-star",
+    name: "Morning Star",
+    registration: "G-DAWN",
+    volumeM3: 2970,
+    emptyWeightKg: 265,
+    maxEnvelopeTempC: 100,
+    maxTakeoffMassKg: 952,
+    burners: 2,
+    tanks: 4,
+    createdAt: 1,
+  },
+  {
+    id: "demo-harlequin",
+    name: "Harlequin",
+    registration: "G-HRLQ",
+    volumeM3: 2200,
+    emptyWeightKg: 210,
+    maxEnvelopeTempC: 100,
+    maxTakeoffMassKg: 703,
+    burners: 2,
+    tanks: 3,
+    createdAt: 2,
+  },
+  {
+    id: "demo-zephyr",
+    name: "Zéphyr",
+    registration: "F-GZPH",
+    volumeM3: 4250,
+    emptyWeightKg: 380,
+    maxEnvelopeTempC: 110,
+    maxTakeoffMassKg: 1361,
+    burners: 3,
+    tanks: 4,
+    createdAt: 3,
+  },
+];
