@@ -5,6 +5,7 @@ import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import Fastify, { LogController } from "fastify";
 import type { Clock } from "./clock";
+import type { ForecastStore } from "./forecast/store";
 import { createHub } from "./live/hub";
 import { loggerOptions, type LogStream } from "./logging";
 import { retention } from "./rooms/retention";
@@ -12,6 +13,7 @@ import type { RoomStore } from "./rooms/store";
 import { configRoute } from "./routes/config";
 import { crewPageRoute } from "./routes/crewPage";
 import { answerError, answerNotFound } from "./routes/errors";
+import { forecastRoute } from "./routes/forecast";
 import { healthRoute } from "./routes/health";
 import { liveRoute } from "./routes/live";
 import { removeRoomRoute } from "./routes/removeRoom";
@@ -40,7 +42,8 @@ export const serve = async ({
   logTo,
   crewPageFolder,
   store,
-}: ServerOptions & { store: RoomStore }): Promise<RunningServer> => {
+  forecastStore,
+}: ServerOptions & { store: RoomStore; forecastStore: ForecastStore }): Promise<RunningServer> => {
   const app = Fastify({
     logger: logTo ? loggerOptions(logTo) : false,
     // A request's address holds a room id or a position.
@@ -63,6 +66,7 @@ export const serve = async ({
     http.register(crewPageRoute, { folder: crewPageFolder });
     http.register(roomRoute, { store, clock });
     http.register(removeRoomRoute, { hub });
+    http.register(forecastRoute, { forecastStore, clock, settings });
     http.register(configRoute, settings);
     http.register(healthRoute, { store });
   });

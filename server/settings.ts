@@ -1,3 +1,4 @@
+import { OPEN_MAP_ATTRIBUTION } from "@crownline/core/map/tileServer";
 import { z } from "zod";
 
 const POSTGRES = "must be an address such as postgres://user:password@localhost:5432/crownline";
@@ -28,12 +29,13 @@ const settingsSchema = z
   .object({
     DATABASE_URL: z.string(POSTGRES).regex(/^postgres(ql)?:\/\//, POSTGRES),
     TILE_URL: z.url({ protocol: /^https?$/, error: TILES }).refine(hasTilePlaceholders, TILES),
-    TILE_ATTRIBUTION: z.string().default("© OpenStreetMap contributors"),
+    TILE_ATTRIBUTION: z.string().default(OPEN_MAP_ATTRIBUTION),
     PORT: wholeNumber(0, 65_535).default(3000),
     HOST: z.string().default("0.0.0.0"),
     FORECAST_URL: z
       .url({ protocol: /^https?$/, error: "must be an http or https address" })
       .default("https://api.open-meteo.com/v1/forecast"),
+    FORECAST_CALLS_PER_DAY: wholeNumber(1000, 100_000_000).default(10_000),
     RETENTION_DAYS: wholeNumber(1, 3650).default(30),
     TRUST_PROXY: z.union([z.stringbool(), proxyListSchema], PROXY).default(false),
   })
@@ -44,6 +46,7 @@ const settingsSchema = z
     port: env.PORT,
     host: env.HOST,
     forecastUrl: env.FORECAST_URL,
+    forecastCallsPerDay: env.FORECAST_CALLS_PER_DAY,
     retentionDays: env.RETENTION_DAYS,
     trustProxy: env.TRUST_PROXY,
   }));

@@ -34,6 +34,8 @@ export const clientMessageSchema = z.discriminatedUnion("type", [
   joinSchema,
   posSchema.extend({ vSpeedMs: posSchema.shape.vSpeedMs.nullable() }),
   statusSchema,
+  // A browser cannot see the WebSocket's own pings.
+  z.object({ type: z.literal("ping") }),
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 export type ClientMessageOf<Type> = Extract<ClientMessage, { type: Type }>;
@@ -60,6 +62,7 @@ const answeredSchema = z.enum(["pos", "status"]);
 
 export const serverMessageSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("joined"), serverTime: timeSchema }),
+  z.object({ type: z.literal("pong"), serverTime: timeSchema }),
   z.object({
     type: z.literal("error"),
     /** An `ErrorCode`, or one that a later server adds. */

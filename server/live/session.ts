@@ -67,14 +67,15 @@ export const openSession = (peer: Peer, { hub, clock }: { hub: Hub; clock: Clock
     return false;
   };
 
-  const greet = () => peer.send(encode({ type: "joined", serverTime: toIso(clock.now()) }));
+  const answer = (type: "joined" | "pong") =>
+    peer.send(encode({ type, serverTime: toIso(clock.now()) }));
 
   const join = async (message: ClientMessageOf<"join">) => {
     const { roomId, writeKey, groupCode = "", withCrew = true } = message;
     leave();
     if (writeKey === undefined) {
       role = "crew";
-      greet();
+      answer("joined");
       leaveRoom = hub.addViewer(roomId, peer);
       return;
     }
@@ -86,7 +87,7 @@ export const openSession = (peer: Peer, { hub, clock }: { hub: Hub; clock: Clock
     const pilot = (role = { audience, pilotId: pilotIdOf(roomId) });
     const bandHeightM = withCrew ? (message.bandHeightM ?? null) : null;
     if (!(await commit(message, { kind: "join", roomId, bandHeightM }))) return;
-    greet();
+    answer("joined");
     if (role === pilot) leaveRoom = hub.addPilot(audience, peer);
   };
 
@@ -109,6 +110,7 @@ export const openSession = (peer: Peer, { hub, clock }: { hub: Hub; clock: Clock
       const message = readMessage(bytes);
       if (!maySend()) refuse(message, refusal("too_fast"));
       else if (message.type === "unreadable") refuse(message, message.reason);
+      else if (message.type === "ping") answer("pong");
       else if (message.type === "join") void join(message);
       else void publish(message);
     },

@@ -1,3 +1,16 @@
+CREATE TABLE "forecast_spending" (
+	"client" text NOT NULL,
+	"places" integer NOT NULL,
+	"at" bigint NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forecasts" (
+	"cell" text PRIMARY KEY NOT NULL,
+	"fetched_at" bigint NOT NULL,
+	"json" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "points" (
 	"room_id" uuid NOT NULL,
 	"t" bigint NOT NULL,
@@ -29,5 +42,6 @@ CREATE TABLE "statuses" (
 	CONSTRAINT "statuses_room_id_for_crew_pk" PRIMARY KEY("room_id","for_crew")
 );
 --> statement-breakpoint
+CREATE INDEX "forecasts_by_age" ON "forecasts" USING btree ("fetched_at");--> statement-breakpoint
 CREATE INDEX "group_only_points" ON "points" USING btree ("t") WHERE not "points"."for_crew";--> statement-breakpoint
 CREATE INDEX "rooms_by_group" ON "rooms" USING btree ("group_id");

@@ -1,9 +1,7 @@
+import { allowsDownloads } from "@crownline/core/map/tileServer";
 import type { ConfigReply } from "@crownline/core/protocol/replies";
 import type { FastifyPluginAsync } from "fastify";
 import type { Settings } from "../settings";
-
-/** OpenStreetMap's own servers forbid offline downloads of any size. */
-const PUBLIC_TILE_HOST = /(^|\.)(openstreetmap|osm)\.org\.?$/;
 
 type Options = Pick<Settings, "tileUrl" | "tileAttribution" | "retentionDays">;
 
@@ -11,7 +9,7 @@ export const configRoute: FastifyPluginAsync<Options> = async (app, settings) =>
   const config: ConfigReply = {
     tileUrl: settings.tileUrl,
     attribution: settings.tileAttribution,
-    downloadable: !PUBLIC_TILE_HOST.test(new URL(settings.tileUrl).hostname),
+    downloadable: allowsDownloads(settings.tileUrl),
     retentionDays: settings.retentionDays,
   };
   app.get("/config", async () => config);

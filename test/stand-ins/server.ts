@@ -1,6 +1,8 @@
 import type { RoomStore } from "@crownline/server/rooms/store";
 import { serve, type RunningServer, type ServerOptions } from "@crownline/server/serve";
 import { readSettings } from "@crownline/server/settings";
+import { LOCAL_ENV } from "../server/localEnv";
+import { createMemoryForecastStore } from "./memoryForecastStore";
 import { createMemoryRooms } from "./memoryRoomStore";
 import { startRelay, type Faults } from "./relay";
 
@@ -20,7 +22,7 @@ type Options = Omit<ServerOptions, "settings"> & {
 export const startStandInServer = async ({
   port,
   tileUrl,
-  forecastUrl,
+  forecastUrl = LOCAL_ENV.FORECAST_URL,
   ...options
 }: Options): Promise<StandInServer> => {
   const rooms = createMemoryRooms()();
@@ -31,14 +33,18 @@ export const startStandInServer = async ({
       refusingPilots ? Promise.reject(new Error("Told to refuse")) : rooms.write(batch, now),
   };
   const settings = readSettings({
+    ...LOCAL_ENV,
     DATABASE_URL: "postgres://unused",
     TILE_URL: tileUrl,
     FORECAST_URL: forecastUrl,
-    HOST: "127.0.0.1",
-    PORT: "0",
   });
 
-  const server = await serve({ ...options, settings, store });
+  const server = await serve({
+    ...options,
+    settings,
+    store,
+    forecastStore: createMemoryForecastStore(),
+  });
   const behind = { host: settings.host, port: Number(new URL(server.url).port) };
   const relay = await startRelay(behind, port).catch(async (error: unknown) => {
     await server.close();
