@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { TrackSample } from "../flight/track";
 
 export const PILOT_FUNCTIONS = ["inCommand", "dual", "solo", "instructor", "examiner"] as const;
 
@@ -66,3 +67,7 @@ export const blankFlight = (id: string, status: Flight["status"], startedAt: num
   maxSinkMs: null,
   outline: [],
 });
+
+/** An outline as a track to draw. It has no times, and so no gaps. */
+export const outlineTrack = (outline: Flight["outline"]): TrackSample[] =>
+  outline.map(([lat, lon, altM]) => ({ t: 0, lat, lon, altM }));

@@ -19,7 +19,7 @@ export const findLatestFlight = (
       .select()
       .from(flights)
       .where(eq(flights.status, status))
-      .orderBy(desc(flights.takeoffAt));
+      .orderBy(desc(status === "saved" ? flights.takeoffAt : flights.startedAt));
     return (await newestFirst.limit(1).get()) ?? null;
   });
 
@@ -51,6 +51,27 @@ export const listSavedFlights = async (database: Database): Promise<ListedFlight
   );
   return JSON.parse(row?.json ?? "[]") as ListedFlight[];
 };
+
+/** Newest first. */
+export const listUnreviewedFlights = (database: Database): Promise<Flight[]> =>
+  database.run((orm) =>
+    orm.select().from(flights).where(eq(flights.status, "review")).orderBy(desc(flights.startedAt)),
+  );
+
+/** Reads nothing if `signal` has aborted by its turn, as for a row that has scrolled past. */
+export const loadOutline = (
+  database: Database,
+  id: string,
+  signal: AbortSignal,
+): Promise<Flight["outline"]> =>
+  database.run(async (orm) => {
+    if (signal.aborted) return [];
+    const [row] = await orm
+      .select({ outline: flights.outline })
+      .from(flights)
+      .where(eq(flights.id, id));
+    return row?.outline ?? [];
+  });
 
 /** The named ends of every saved flight that has a track. */
 export const listNamedPlaces = (database: Database): Promise<NamedPlace[]> =>
