@@ -1,7 +1,9 @@
 import { lonNear, signedDegrees } from "@crownline/core/flight/geo";
 import type { Position } from "@crownline/core/flight/track";
 import {
+  FIRST_ZOOM,
   type LineBatch,
+  MAX_FRAMING_ZOOM,
   MAP_LEVELS,
   type MapCamera,
   type MapPolygon,
@@ -54,7 +56,7 @@ export const createScene = (element: HTMLElement, fixed: boolean) => {
     scrollWheelZoom: !fixed,
     doubleClickZoom: !fixed,
     touchZoom: !fixed,
-  }).setView([0, 0], 14);
+  }).setView([0, 0], FIRST_ZOOM);
   MAP_LEVELS.forEach(
     (level, index) => (map.createPane(`level-${level}`).style.zIndex = String(401 + index)),
   );
@@ -98,7 +100,7 @@ export const createScene = (element: HTMLElement, fixed: boolean) => {
         const corners = Leaflet.latLngBounds([south, west], [north, east]);
         map.fitBounds(corners, {
           padding: [camera.padding, camera.padding],
-          maxZoom: 16,
+          maxZoom: MAX_FRAMING_ZOOM,
           animate: false,
         });
       } else {

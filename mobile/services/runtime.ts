@@ -17,7 +17,7 @@ export type Runtime = Foundation & {
   deliver(fixes: readonly Fix[]): Promise<void>;
 };
 
-export const startRuntime = async (phone: Phone): Promise<Runtime> => {
+const assemble = async (phone: Phone): Promise<Runtime> => {
   const foundation = await openFoundation(phone);
   const recorder = await openRecorder(foundation);
   const live = await openLiveLink({ ...foundation, recorder });
@@ -34,3 +34,9 @@ export const startRuntime = async (phone: Phone): Promise<Runtime> => {
     deliver: (fixes) => recorder.deliver(fixes).finally(() => live.tick()),
   };
 };
+
+export const startRuntime = (phone: Phone): Promise<Runtime> =>
+  assemble(phone).catch((error: unknown) => {
+    phone.crashReports.report(error, "storage");
+    throw error;
+  });

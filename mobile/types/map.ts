@@ -56,6 +56,10 @@ export type MapMarker = {
   draggable?: boolean;
 };
 
+export const FIRST_ZOOM = 14;
+/** Bounds round a very short track are shown no closer than this. */
+export const MAX_FRAMING_ZOOM = 16;
+
 /** Without a zoom, the map keeps the one that it has. */
 export type MapCamera = { centre: Position; zoom?: number } | { bounds: Bounds; padding: number };
 
