@@ -8,8 +8,11 @@ import type { Runtime } from "../runtime";
 import { countRows } from "../storage/backupTables";
 import { findRestore, forgetRestore, type Refill, replaceRecords } from "../storage/restore";
 import { listFlightIds } from "../storage/transferredFlights";
+import type { OfflineAreas } from "../tiles/areas";
 
-type Needs = Pick<Runtime, "database" | "settings" | "recorder" | "tiles" | "crashReports">;
+type Needs = Pick<Runtime, "database" | "settings" | "recorder" | "crashReports"> & {
+  tiles: { areas: Pick<OfflineAreas, "whileReplacing"> };
+};
 
 /** These decide who sees the pilot's position, so a file sets them only if the pilot says so. */
 export type SharingSettings = Pick<Settings, "shareWithCrew" | "groupCode" | "serverUrl">;
