@@ -43,4 +43,4 @@ export const forecastSchema = z.object({
 export type Forecast = z.infer<typeof forecastSchema>;
 
 /** `GET /forecast/field` leaves out the places that it has nothing for. */
-export const fieldReplySchema = z.object({ forecasts: z.array(forecastSchema) });
+export const fieldReplySchema = z.object({ forecasts: z.array(forecastSchema).min(1) });

@@ -1,10 +1,12 @@
 import { type Bounds, RADIANS } from "../flight/geo";
 import type { Position } from "../flight/track";
 import { MAX_FIELD_PLACES } from "../protocol/forecast";
-import { HOUR_MS } from "../time";
+import { DAY_MS, HOUR_MS } from "../time";
 
 /** How long a cell's forecast is used before it is fetched again. */
 export const FRESH_FOR_MS = HOUR_MS;
+/** After this a forecast has next to no hours left to show. */
+export const USEFUL_FOR_MS = 2 * DAY_MS;
 
 const CELLS_PER_DEGREE = 20;
 const CELLS_ROUND_WORLD = 360 * CELLS_PER_DEGREE;

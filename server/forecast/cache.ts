@@ -1,11 +1,11 @@
 import type { Position } from "@crownline/core/flight/track";
 import { SECOND_MS } from "@crownline/core/time";
-import { cellAt, cellKey, FRESH_FOR_MS } from "@crownline/core/weather/grid";
+import { cellAt, cellKey, FRESH_FOR_MS, USEFUL_FOR_MS } from "@crownline/core/weather/grid";
 import { setTimeout as sleep } from "node:timers/promises";
 import { LruMap } from "toad-cache";
 import type { Log } from "../logging";
 import type { Asker } from "./quota";
-import { createRefresher, type ForecastOptions, type Shortfall, USEFUL_FOR_MS } from "./refresher";
+import { createRefresher, type ForecastOptions, type Shortfall } from "./refresher";
 import type { CachedForecast } from "./store";
 
 /** About 11 MB. */

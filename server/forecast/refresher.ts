@@ -1,14 +1,10 @@
 import type { Position } from "@crownline/core/flight/track";
-import { DAY_MS } from "@crownline/core/time";
-import { cellKey, FRESH_FOR_MS } from "@crownline/core/weather/grid";
+import { cellKey, FRESH_FOR_MS, USEFUL_FOR_MS } from "@crownline/core/weather/grid";
 import type { Clock } from "../clock";
 import type { Log } from "../logging";
 import { askOpenMeteo } from "./openMeteo";
 import { type Asker, spendingOn, withinQuota } from "./quota";
 import type { CachedForecast, ForecastStore } from "./store";
-
-/** After this a forecast has next to no hours left to show. */
-export const USEFUL_FOR_MS = 2 * DAY_MS;
 
 const MAX_CELLS_PER_CALL = 60;
 

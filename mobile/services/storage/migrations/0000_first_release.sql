@@ -40,6 +40,46 @@ CREATE TABLE `flights` (
 );
 --> statement-breakpoint
 CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`);--> statement-breakpoint
+CREATE TABLE `forecast_cache` (
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`elevation_m` real NOT NULL,
+	`fetched_at` text NOT NULL,
+	`hourly` text NOT NULL,
+	PRIMARY KEY(`lat`, `lon`)
+);
+--> statement-breakpoint
+CREATE TABLE `load_draft` (
+	`id` integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	`fields` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `loads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`flight_id` text,
+	`saved_at` integer NOT NULL,
+	`balloon_id` text NOT NULL,
+	`balloon_name` text NOT NULL,
+	`empty_weight_kg` real NOT NULL,
+	`envelope_temp_c` real NOT NULL,
+	`max_takeoff_mass_kg` real,
+	`ambient_temp_c` real NOT NULL,
+	`elevation_m` real,
+	`pressure_hpa` real NOT NULL,
+	`lift_kg` real NOT NULL,
+	`ceiling` text,
+	`limit` text NOT NULL,
+	`limit_kg` real NOT NULL,
+	`fuel_kg` real NOT NULL,
+	`pilot_kg` real NOT NULL,
+	`passengers_kg` text NOT NULL,
+	`occupants_kg` real NOT NULL,
+	`takeoff_mass_kg` real NOT NULL,
+	`payload_kg` real NOT NULL,
+	FOREIGN KEY (`flight_id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `loads_flightId_unique` ON `loads` (`flight_id`);--> statement-breakpoint
 CREATE TABLE `offline_areas` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

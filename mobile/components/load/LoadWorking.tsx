@@ -1,0 +1,83 @@
+import { formatQuantity } from "@crownline/core/display/figures";
+import type { Units } from "@crownline/core/display/units";
+import type { LoadFigures } from "@crownline/core/records/load";
+import { StyleSheet, View } from "react-native";
+import { useUnits } from "../../hooks/useUnits";
+import { usePalette } from "../../theme/palette";
+import { GAP } from "../../theme/tokens";
+import { Words } from "../ui/Words";
+import { formatCapacity } from "./loadWords";
+
+type Line = { name: string; basis: string; figure: string };
+
+const linesOf = (load: LoadFigures, { mass, altitude, temperature, pressure }: Units): Line[] => {
+  const { ceiling, maxTakeoffMassKg, passengersKg } = load;
+  const capacity = (kg: number) => `${formatCapacity(kg, mass)} ${mass.symbol}`;
+  const weight = (kg: number) => formatQuantity(kg, mass);
+  const degrees = (tempC: number) => formatQuantity(tempC, temperature);
+  const passengers =
+    passengersKg.length > 0 ? ` · with ${passengersKg.map(weight).join(", ")}` : "";
+  return [
+    {
+      name: "Lift at the field",
+      basis: `${degrees(load.ambientTempC)} · field pressure ${formatQuantity(load.pressureHpa, pressure)}`,
+      figure: capacity(load.liftKg),
+    },
+    ceiling && {
+      name: `Lift at ${formatQuantity(ceiling.altM, altitude)}`,
+      basis: `${degrees(ceiling.tempC)} aloft`,
+      figure: capacity(ceiling.liftKg),
+    },
+    maxTakeoffMassKg === null
+      ? null
+      : {
+          name: "Max take-off mass",
+          basis: "Whatever the lift",
+          figure: capacity(maxTakeoffMassKg),
+        },
+    {
+      name: load.balloonName,
+      basis: `Empty · envelope at ${degrees(load.envelopeTempC)}`,
+      figure: weight(load.emptyWeightKg),
+    },
+    { name: "Fuel", basis: "With its tanks", figure: weight(load.fuelKg) },
+    {
+      name: "People",
+      basis: `Pilot ${weight(load.pilotKg)}${passengers}`,
+      figure: weight(load.occupantsKg),
+    },
+  ].filter((line) => line !== null);
+};
+
+type Props = { load: LoadFigures };
+
+/** The limits and weights behind a result. */
+export const LoadWorking = ({ load }: Props) => {
+  const palette = usePalette();
+  const units = useUnits();
+  return (
+    <View role="list">
+      {linesOf(load, units).map(({ name, basis, figure }, index) => (
+        <View
+          key={basis}
+          role="listitem"
+          accessible
+          style={[styles.line, index > 0 && { borderTopWidth: 1, borderColor: palette.rule }]}
+        >
+          <View style={styles.text}>
+            <Words kind="strong">{name}</Words>
+            <Words kind="small" tone="muted">
+              {basis}
+            </Words>
+          </View>
+          <Words kind="figure">{figure}</Words>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 7 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { formatNumber, formatQuantity, NO_FIGURE } from "@crownline/core/display/figures";
+import type { Unit, Units } from "@crownline/core/display/units";
+import type { LoadFigures } from "@crownline/core/records/load";
+
+const CONVERSION_NOISE = 1e-6;
+
+// Lift and payload are rounded down, so that the screen never promises more than there is.
+const roundedDown = (kg: number, mass: Unit) => Math.floor(mass.fromStored(kg) + CONVERSION_NOISE);
+
+export const formatCapacity = (kg: number | undefined, mass: Unit): string =>
+  kg === undefined ? NO_FIGURE : formatNumber(roundedDown(kg, mass));
+
+export type Verdict = {
+  kind: "info" | "good" | "warning" | "danger";
+  title: string;
+  detail: string;
+};
+
+const nameLimit = ({ limit, ceiling }: LoadFigures, { altitude }: Units): string => {
+  if (limit === "takeoffMass") return "max take-off mass";
+  return `lift at ${limit === "ceiling" && ceiling ? formatQuantity(ceiling.altM, altitude) : "the field"}`;
+};
+
+export const verdictOn = (load: LoadFigures, units: Units): Verdict => {
+  const { mass } = units;
+  const spare = roundedDown(load.payloadKg, mass);
+  const amount = `${formatNumber(Math.abs(spare))} ${mass.symbol}`;
+  const detail = `Limited by ${nameLimit(load, units)}, ${formatCapacity(load.limitKg, mass)} ${mass.symbol}`;
+  if (spare < 0) return { kind: "danger", title: `Too heavy by ${amount}`, detail };
+  if (spare === 0) return { kind: "warning", title: "At the limit, nothing to spare", detail };
+  return { kind: "good", title: `${amount} to spare`, detail };
+};
