@@ -29,10 +29,15 @@ type Shown = {
 /** Keeps a scene up to date while the app is in front. Behind, it only collects the points. */
 export const createSceneFeed = (sources: Sources, bandHeightM: number): SceneFeed => {
   const { recorder, live, database, inFront, crashReports } = sources;
-  const scene = createStore(() => emptyScene(recorder.recording.getState()));
+  const flightUnderWay = () => {
+    const recording = recorder.recording.getState();
+    return recording?.phase === "watching" ? null : recording;
+  };
+  const scene = createStore(() => emptyScene(flightUnderWay()));
   let shown: Shown | null = null;
   let target: Position | null = null;
   let isDue = false;
+  let isConnected = false;
 
   const show = (flightId: string): Shown => {
     const build = createSceneBuilder(bandHeightM);
@@ -49,10 +54,15 @@ export const createSceneFeed = (sources: Sources, bandHeightM: number): SceneFee
 
   const publish = () => {
     isDue = false;
-    const recording = recorder.recording.getState();
-    if (!recording) return scene.setState(emptyScene(null), true);
+    if (!isConnected) return;
+    const recording = flightUnderWay();
+    if (!recording) {
+      shown = null;
+      return scene.setState(emptyScene(null), true);
+    }
     if (shown?.flightId !== recording.flightId) shown = show(recording.flightId);
-    const points = shown.loaded ? shown.unseen.splice(0) : [];
+    if (!shown.loaded) return scene.setState({ recording });
+    const points = shown.unseen.splice(0);
     scene.setState(shown.build({ recording, points, group: live.group.getState(), target }), true);
   };
 
@@ -76,9 +86,11 @@ export const createSceneFeed = (sources: Sources, bandHeightM: number): SceneFee
         live.group.subscribe(refresh),
         inFront.subscribe(refresh),
       ];
+      isConnected = true;
       refresh();
       return () => {
         for (const unsubscribe of subscriptions) unsubscribe();
+        isConnected = false;
         shown = null;
       };
     },

@@ -1,0 +1,79 @@
+import { formatNumber } from "@crownline/core/display/figures";
+import { setStringAsync } from "expo-clipboard";
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { useLiveState } from "../../hooks/useLiveState";
+import { useShareWithCrew } from "../../hooks/useShareWithCrew";
+import { useRuntime } from "../../providers/RuntimeProvider";
+import type { LiveState } from "../../services/live/types";
+import { RADIUS } from "../../theme/tokens";
+import { showDone, showProblem } from "../../utils/toasts";
+import { ActionButton } from "../ui/ActionButton";
+import { Columns } from "../ui/Columns";
+import { Sheet } from "../ui/Sheet";
+import { SwitchRow } from "../ui/SwitchRow";
+import { Words } from "../ui/Words";
+
+const QR_SIZE = 196;
+
+const describeSharing = ({ withCrew, connection, watchers }: LiveState): string => {
+  if (!withCrew) return "Turn on to get a link that your crew opens in any browser.";
+  if (connection === "offline") return "Offline. The link comes alive with the signal.";
+  if (connection !== "online") return "Connecting";
+  return watchers === 0 ? "Nobody is watching yet" : `${formatNumber(watchers)} watching`;
+};
+
+type Props = { onClose: () => void };
+
+export const CrewLinkSheet = ({ onClose }: Props) => {
+  const { shareSheet } = useRuntime();
+  const state = useLiveState();
+  const sharing = useShareWithCrew();
+  const { withCrew, crewUrl } = state;
+  const explainFailure = () =>
+    showProblem("The link could not be passed on. Let your crew scan the code.");
+  return (
+    <Sheet title="Crew link" onClose={onClose}>
+      <SwitchRow
+        icon="access-point"
+        title="Share live to crew"
+        detail={describeSharing(state)}
+        value={withCrew}
+        onChange={sharing.mutate}
+      />
+      {crewUrl && (
+        <>
+          <View accessible role="img" aria-label="QR code of the crew link" style={styles.code}>
+            <QRCode value={crewUrl} size={QR_SIZE} quietZone={QR_SIZE / 10} />
+          </View>
+          <Words kind="small" tone="muted" centred selectable>
+            {crewUrl}
+          </Words>
+          <Columns>
+            <ActionButton
+              label="Share link"
+              icon="share-variant"
+              onPress={() =>
+                shareSheet
+                  .shareText(`Follow my balloon flight live: ${crewUrl}`)
+                  .catch(explainFailure)
+              }
+            />
+            <ActionButton
+              label="Copy"
+              icon="content-copy"
+              look="tint"
+              onPress={() =>
+                setStringAsync(crewUrl).then(() => showDone("Link copied"), explainFailure)
+              }
+            />
+          </Columns>
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  code: { alignSelf: "center", borderRadius: RADIUS.control, overflow: "hidden" },
+});

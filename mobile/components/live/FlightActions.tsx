@@ -1,0 +1,38 @@
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useLiveState } from "../../hooks/useLiveState";
+import { useStopFlight } from "../../hooks/useStopFlight";
+import { ActionButton } from "../ui/ActionButton";
+import { Columns } from "../ui/Columns";
+import { CrewLinkSheet } from "./CrewLinkSheet";
+import { HoldToStop } from "./HoldToStop";
+import { MAP_GAP } from "./layout";
+
+const Actions = () => {
+  const { withCrew, watchers, connection } = useLiveState();
+  const stopping = useStopFlight();
+  const [linkShown, setLinkShown] = useState(false);
+  const isWatched = connection === "online" && watchers > 0;
+  return (
+    <>
+      <Columns style={styles.row}>
+        <ActionButton
+          label={!withCrew ? "Crew link off" : isWatched ? `Crew link · ${watchers}` : "Crew link"}
+          icon={withCrew ? "access-point" : "access-point-off"}
+          look="raised"
+          onPress={() => setLinkShown(true)}
+          style={styles.link}
+        />
+        <HoldToStop busy={stopping.isPending} onStop={stopping.mutate} />
+      </Columns>
+      {linkShown && <CrewLinkSheet onClose={() => setLinkShown(false)} />}
+    </>
+  );
+};
+
+export const FlightActions = memo(Actions);
+
+const styles = StyleSheet.create({
+  row: { gap: MAP_GAP },
+  link: { flexGrow: 1, paddingHorizontal: 6 },
+});
