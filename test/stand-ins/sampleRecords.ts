@@ -1,6 +1,7 @@
 import type { BackupRecord } from "@crownline/core/formats/backup/records";
 import { readOverlay } from "@crownline/core/formats/overlay/readOverlay";
 import { blankFlight } from "@crownline/core/records/flight";
+import { BLANK_LOAD_DRAFT } from "@crownline/core/records/load";
 import type { Settings } from "@crownline/core/records/settings";
 
 const T = Date.parse("2026-06-14T04:41:00Z");
@@ -112,5 +113,35 @@ export const SAMPLE_RECORDS: BackupRecord[] = [
       problem: "missing",
       createdAt: T,
     },
+  },
+  {
+    type: "load",
+    value: {
+      id: "full",
+      flightId: "dawn",
+      savedAt: T,
+      balloonId: "sold",
+      balloonName: "Harlequin",
+      emptyWeightKg: 250,
+      envelopeTempC: 100,
+      maxTakeoffMassKg: null,
+      ambientTempC: 15,
+      elevationM: 0,
+      pressureHpa: 1013,
+      liftKg: 725.3,
+      ceiling: { altM: 600, tempC: 11.1, liftKg: 716 },
+      limit: "ceiling",
+      limitKg: 716,
+      fuelKg: 60,
+      pilotKg: 80,
+      passengersKg: [70, 75, 75],
+      occupantsKg: 300,
+      takeoffMassKg: 610,
+      payloadKg: 106,
+    },
+  },
+  {
+    type: "loadDraft",
+    value: { id: 1, fields: { ...BLANK_LOAD_DRAFT, balloonId: "star", pilotKg: 80 } },
   },
 ];

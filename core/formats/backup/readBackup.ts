@@ -34,9 +34,9 @@ const parseHead = (json: unknown): BackupHead => {
 
 /** No record comes twice, or before the balloon or flight that it belongs to. */
 const checkLinks = ({ type, value }: BackupRecord, seen: Set<string>): void => {
-  const isMissing = (owner: string, id: string | null) =>
+  const isMissing = (owner: string, id: string | number | null) =>
     id !== null && !seen.has(`${owner} ${id}`);
-  if ("balloonId" in value && isMissing("balloon", value.balloonId)) throw damaged();
+  if (type === "flight" && isMissing("balloon", value.balloonId)) throw damaged();
   if ("flightId" in value && isMissing("flight", value.flightId)) throw damaged();
   if (!("id" in value)) return;
   if (!isMissing(type, value.id)) throw damaged();

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { balloonSchema } from "../../records/balloon";
 import { flightSchema } from "../../records/flight";
+import { loadDraftSchema, loadSchema } from "../../records/load";
 import { offlineAreaSchema } from "../../records/offlineArea";
 import { overlaySchema } from "../../records/overlay";
 import { settingsSchema } from "../../records/settings";
@@ -31,6 +32,8 @@ export const backupRecordSchema = z.discriminatedUnion("type", [
   record("track", trackColumnsSchema),
   record("overlay", overlaySchema),
   record("offlineArea", offlineAreaSchema),
+  record("load", loadSchema),
+  record("loadDraft", z.object({ id: z.literal(1), fields: loadDraftSchema })),
 ]);
 
 export type BackupHead = z.infer<typeof backupHeadSchema>;

@@ -3,6 +3,7 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "./database";
 import { balloons } from "./tables/balloons";
 import { flights } from "./tables/flights";
+import { loadDraft, loads } from "./tables/loads";
 import { offlineAreas } from "./tables/offlineAreas";
 import { overlays } from "./tables/overlays";
 
@@ -14,6 +15,8 @@ export const TABLE_OF: Record<RowType, SQLiteTable> = {
   flight: flights,
   overlay: overlays,
   offlineArea: offlineAreas,
+  load: loads,
+  loadDraft,
 };
 
 export const ROW_TYPES = Object.keys(TABLE_OF) as RowType[];

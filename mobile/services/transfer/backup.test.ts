@@ -7,6 +7,7 @@ import { backupFile } from "./backup";
 import { checkBackup, restoreBackup } from "./restore";
 
 const LEFT_OUT = {
+  forecast_cache: "an old forecast must not replace today's",
   recordings: "resumes a recording on this phone",
   restores: "tells how a restore on this phone ended",
   shares: "holds write keys, with which anyone could post as the pilot",
