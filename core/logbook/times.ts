@@ -12,7 +12,7 @@ export const startingTimes = (
   recording: Recording,
   autoTrim: boolean,
 ): FlightTimes => {
-  const found = autoTrim || flight.status === "saved" ? flight : undefined;
+  const found = autoTrim ? flight : undefined;
   return {
     takeoffAt: found?.takeoffAt ?? recording[0]?.t ?? flight.startedAt,
     landingAt: found?.landingAt ?? recording.at(-1)?.t ?? flight.stoppedAt ?? flight.startedAt,
