@@ -1,6 +1,7 @@
 import { type Runtime, startRuntime } from "@crownline/mobile/services/runtime";
 import { SETTINGS_KEY } from "@crownline/mobile/services/settings";
 import { onceSuccessful } from "@crownline/mobile/utils/onceSuccessful";
+import { seedFlights } from "./demo/flights";
 import { DEMO_GROUP_CODE } from "./demo/morningFlight";
 import { runOtherBalloons } from "./demo/otherBalloons";
 import { openBrowserPhone } from "./phone/browserPhone";
@@ -23,7 +24,7 @@ export const openRuntime = onceSuccessful(async (): Promise<Runtime> => {
 });
 
 export const loadDemoData = async (count = 48): Promise<void> => {
-  await Promise.resolve(count);
+  await seedFlights(await openRuntime(), { count });
 };
 
 const simulator = { openRuntime, loadDemoData, conditions, journey, phoneEvents };

@@ -7,9 +7,12 @@ import { anonymousError } from "./anonymousError";
 test("a failed query is reported with its cause and stack, and none of its values", async () => {
   const database = await openDatabase(openNodeSqlite());
   const flight = { ...blankFlight("a", "saved", 0), notes: "Landed\n  at Manton 06:53:10" };
-  const error = await database
-    .run((orm) => orm.insert(flights).values([flight, flight]))
-    .catch((thrown) => thrown);
+  const error = await database.run((orm) =>
+    orm
+      .insert(flights)
+      .values([flight, flight])
+      .catch((thrown) => thrown),
+  );
   expect(error.stack).toContain("Manton");
 
   const { message, stack, cause } = anonymousError(error);

@@ -11,7 +11,7 @@ const isError = (thrown: unknown): thrown is Error =>
 const rootCause = (error: Error): Error => (isError(error.cause) ? rootCause(error.cause) : error);
 
 /**
- * The error's kind and stack without its message, since a failed query quotes its parameters:
+ * The error's kind and stack without its message, since messages quote what failed:
  * positions, names, notes and keys.
  */
 export const anonymousError = (error: unknown): Error => {

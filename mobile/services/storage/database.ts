@@ -1,6 +1,7 @@
+import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 import type { SqlConnection, SqlValue } from "../../types/system";
-import { createQueue } from "../queue";
+import { createQueue, type Queue } from "../queue";
 import migrations from "./migrations/bundle.json";
 
 export type Orm = SqliteRemoteDatabase;
@@ -15,6 +16,11 @@ type Work<Result> = (orm: Orm, connection: SqlConnection) => PromiseLike<Result>
 export type Database = {
   run<Result>(work: Work<Result>): Promise<Result>;
   transaction<Result>(work: Work<Result>): Promise<Result>;
+};
+
+// The ORM's own error quotes the query's values: positions, notes and keys.
+const throwWithoutValues = (error: unknown): never => {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
 };
 
 const migrate: Work<void> = async (_orm, connection) => {
@@ -36,7 +42,8 @@ export const openDatabase = async (connection: SqlConnection): Promise<Database>
     undefined,
     { casing: "snake_case" },
   );
-  const enqueue = createQueue();
+  const queue = createQueue();
+  const enqueue: Queue = (work) => queue(work).catch(throwWithoutValues);
   const database: Database = {
     run: (work) => enqueue(() => work(orm, connection)),
     transaction: (work) =>

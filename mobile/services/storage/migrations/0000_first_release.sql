@@ -2,7 +2,7 @@ CREATE TABLE `balloons` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`registration` text NOT NULL,
-	`volume_m_3` real NOT NULL,
+	`volume_m3` real NOT NULL,
 	`empty_weight_kg` real NOT NULL,
 	`max_envelope_temp_c` real NOT NULL,
 	`max_takeoff_mass_kg` real,

@@ -4,7 +4,7 @@ export const balloons = sqliteTable("balloons", {
   id: text().primaryKey(),
   name: text().notNull(),
   registration: text().notNull(),
-  volumeM3: real().notNull(),
+  volumeM3: real("volume_m3").notNull(),
   emptyWeightKg: real().notNull(),
   maxEnvelopeTempC: real().notNull(),
   maxTakeoffMassKg: real(),
