@@ -7,8 +7,8 @@ export type Cell = { tile: Tile; box: Box };
 const DEEPEST_ZOOM = 17;
 
 /** The tiles that fill a picture. Cells meet on whole pixels, so that no seams show. */
-export const mosaicCells = ({ centre, zoom }: Framing, size: Size): Cell[] => {
-  const z = Math.max(0, Math.min(DEEPEST_ZOOM, Math.ceil(zoom)));
+export const mosaicCells = ({ centre, zoom }: Framing, size: Size, zoomOffset = 0): Cell[] => {
+  const z = Math.max(0, Math.min(DEEPEST_ZOOM, Math.round(zoom + zoomOffset)));
   const side = TILE_PIXELS * 2 ** (zoom - z);
   const middle = toWorld(centre);
   const spans = (world: number, length: number) => {

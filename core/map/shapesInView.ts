@@ -9,8 +9,10 @@ import type { Piece, ShapeIndex } from "./shapeIndex";
 /** The same object for as long as it looks the same, so that maps need not redraw it. */
 export type DrawnShape = { piece: Piece; points: Position[]; holes: Position[][] };
 
+type View = Framing & { bounds: Bounds };
+
 /** What a native map draws without stutter. Markers cost it the most. */
-export const MAX_DRAWN = { outlines: 400, points: 80 };
+export const MAX_DRAWN = { outlines: 400, points: 50 };
 
 /** Of the view's size, on each side, so that a small move shows no bare edge. */
 const MARGIN = 0.2;
@@ -80,10 +82,20 @@ const choose = (pieces: Piece[], limit: number, from: Position): Piece[] => {
   return nearest.concat(splitLowest(further, smallness, limit - places)[0]);
 };
 
-/** What to hand the map, simplified to within a pixel. `isPartial` when there was too much. */
+/** Whether the shapes chosen for one view no longer serve another. */
+export const viewHasMoved = (before: View, now: View): boolean => {
+  const [west, south, east, north] = before.bounds;
+  const slack = [(east - west) * MARGIN, (north - south) * MARGIN];
+  return (
+    Math.round(before.zoom) !== Math.round(now.zoom) ||
+    now.bounds.some((edge, at) => Math.abs(edge - (before.bounds[at] ?? 0)) > (slack[at % 2] ?? 0))
+  );
+};
+
+/** What to hand the map, simplified to about a pixel. `isPartial` when there was too much. */
 export const shapesInView = (
   indexes: readonly ShapeIndex[],
-  { bounds: [west, south, east, north], centre, zoom }: Framing & { bounds: Bounds },
+  { bounds: [west, south, east, north], centre, zoom }: View,
   balloon: Position | null,
 ): { shapes: DrawnShape[]; isPartial: boolean } => {
   const [across, up] = [(east - west) * MARGIN, (north - south) * MARGIN];
@@ -107,7 +119,7 @@ export const shapesInView = (
     ),
   ];
   return {
-    shapes: chosen.map((piece) => draw(piece, Math.ceil(zoom))),
+    shapes: chosen.map((piece) => draw(piece, Math.round(zoom))),
     isPartial: chosen.length < found.length,
   };
 };

@@ -12,14 +12,14 @@ type Conditions = {
   online: boolean;
   config: TileConfig | null;
   directory: string;
-  depths: readonly number[];
+  areas: readonly OfflineArea[];
 };
 
 /**
  * The deepest zooms of the areas, coarsest first. A layer enlarges the tiles of one zoom only, so
  * each depth needs its own. An unfinished area also counts the last zoom that it has in full.
  */
-export const depthsOf = (areas: readonly OfflineArea[]): number[] => {
+const depthsOf = (areas: readonly OfflineArea[]): number[] => {
   const depths = areas.flatMap((area) => {
     let whole = area.maxZoom;
     while (whole > area.minZoom && countTiles({ ...area, maxZoom: whole }) > area.storedCount)
@@ -35,10 +35,10 @@ export const baseLayers = ({
   online,
   config,
   directory,
-  depths,
+  areas,
 }: Conditions): BaseLayers => {
   if (mapType === "commercial" && online) return { mapType, tileLayers: [], attribution: "" };
-  const tileLayers = depths.map((maxZoom): TileLayer => ({
+  const tileLayers = depthsOf(areas).map((maxZoom): TileLayer => ({
     kind: "downloaded",
     directory,
     maxZoom,

@@ -1,0 +1,28 @@
+import type { Box } from "@crownline/core/map/mosaic";
+import { userAgent } from "@crownline/core/map/tileServer";
+import { useCallback } from "react";
+import { Image, StyleSheet } from "react-native";
+import { useRuntime } from "../../providers/RuntimeProvider";
+
+type Props = { uri: string; box: Box; onEnd: (uri: string, shows: boolean) => void };
+
+export const MosaicTile = ({ uri, box, onEnd }: Props) => {
+  const { appVersion } = useRuntime();
+  const onLoad = useCallback(() => onEnd(uri, true), [onEnd, uri]);
+  const onError = useCallback(() => onEnd(uri, false), [onEnd, uri]);
+  return (
+    <Image
+      source={{ uri, headers: { "User-Agent": userAgent(appVersion) } }}
+      // A capture during Android's fade would show a pale map.
+      fadeDuration={0}
+      resizeMode="stretch"
+      onLoad={onLoad}
+      onError={onError}
+      style={[styles.tile, box]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { position: "absolute" },
+});
