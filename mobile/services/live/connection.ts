@@ -96,7 +96,11 @@ export const createConnection = (
     health: () => health,
     close,
     /** The phone's own word on its signal is a hint: attempts go on even when it says none. */
-    noteSignal: (hasSignal: boolean): void => (hasSignal ? backoff.reset() : fail()),
+    noteSignal(hasSignal: boolean): void {
+      if (!hasSignal) return fail();
+      if (health !== "online") close();
+      backoff.reset();
+    },
     tick(): void {
       const now = clock.now();
       const isWaiting = call !== null && (call.conversation?.awaitsAnswer() ?? true);
