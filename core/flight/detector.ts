@@ -8,10 +8,13 @@ import type { TrackPoint } from "./track";
 
 const LIKENESS = { drive: 0, unproven: 1, flight: 2 };
 /** The steep climb or sink that proves a flight, in multiples of what noise could explain. */
-const PROOF_HEIGHTS = { unproven: 2, drive: 4 };
+const PROOF_HEIGHTS = { unproven: 1.5, drive: 4 };
 export const COUNTDOWN_MS = 60 * SECOND_MS;
 /** Moving on this soon after a landing, before its countdown is over, needs no new proof. */
 const GOES_ON_WITHIN_MS = REST_MS + COUNTDOWN_MS;
+
+/** Anything shorter was noise. */
+const SHORTEST_MOVEMENT_MS = 15 * SECOND_MS;
 
 type Kind = keyof typeof LIKENESS;
 
@@ -29,8 +32,8 @@ const NO_FLIGHT: Detection = { takeoffAt: null, landingAt: null, landings: 0 };
 
 export const newDetector = (): Detector => ({ best: null, movement: null, restedAt: null });
 
-const kindAfter = (kind: Kind, motion: Motion): Kind => {
-  if (kind === "flight" || motion.steepHeights >= PROOF_HEIGHTS[kind]) return "flight";
+const kindAfter = (kind: keyof typeof PROOF_HEIGHTS, motion: Motion): Kind => {
+  if (motion.steepHeights >= PROOF_HEIGHTS[kind]) return "flight";
   return motion.driving ? "drive" : kind;
 };
 
@@ -38,10 +41,31 @@ const kindAfter = (kind: Kind, motion: Motion): Kind => {
 const bestAfter = ({ best, movement }: Detector, landingAt: number): Detector["best"] => {
   if (!movement) return best;
   const { kind } = movement;
-  if (!best || LIKENESS[kind] > LIKENESS[best.kind])
-    return { kind, takeoffAt: movement.since, landingAt, landings: 1 };
-  const goesOn = kind !== "drive" && movement.since - best.landingAt <= GOES_ON_WITHIN_MS;
-  return kind === best.kind || goesOn ? { ...best, landingAt, landings: best.landings + 1 } : best;
+  const alone = { kind, takeoffAt: movement.since, landingAt, landings: 1 };
+  if (!best) return alone;
+  const goesOn =
+    kind !== "drive" &&
+    best.kind !== "drive" &&
+    movement.since - best.landingAt <= GOES_ON_WITHIN_MS;
+  const isBetter = LIKENESS[kind] > LIKENESS[best.kind];
+  if (kind !== best.kind && !goesOn) return isBetter ? alone : best;
+  return {
+    kind: isBetter ? kind : best.kind,
+    takeoffAt: best.takeoffAt,
+    landingAt,
+    landings: best.landings + 1,
+  };
+};
+
+const movementAt = ({ movement }: Detector, points: readonly TrackPoint[], now: TrackPoint) => {
+  if (movement?.kind === "flight") return movement;
+  const motion = judgeMotion(points, now);
+  const kind = kindAfter(movement?.kind ?? "unproven", motion);
+  // Proof alone begins a flight too: a balloon that was becalmed, or on a summit, leaves by sinking.
+  const begins = movement
+    ? movement.kind === "drive" && kind === "flight"
+    : motion.takingOff || kind === "flight";
+  return begins ? { kind, since: movingSince(points, now) } : movement && { ...movement, kind };
 };
 
 /** Takes in the latest minutes of track, which end at `now`. */
@@ -50,24 +74,12 @@ export const detect = (
   points: readonly TrackPoint[],
   now: TrackPoint,
 ): void => {
-  const { movement } = detector;
-  if (!movement) {
-    const resting = since(points, detector.restedAt ?? -Infinity);
-    const motion = judgeMotion(resting, now);
-    const kind = kindAfter("unproven", motion);
-    // A balloon that was becalmed, or stood on a summit, leaves by sinking.
-    if (motion.takingOff || kind === "flight")
-      detector.movement = { kind, since: movingSince(resting, now) };
-    return;
-  }
-  if (movement.kind !== "flight")
-    movement.kind = kindAfter(
-      movement.kind,
-      judgeMotion(since(points, detector.restedAt ?? -Infinity), now),
-    );
-  const restedAt = restingSince(since(points, movement.since), now);
-  if (restedAt === null) return;
-  detector.best = bestAfter(detector, restedAt);
+  const movement = movementAt(detector, since(points, detector.restedAt ?? -Infinity), now);
+  detector.movement = movement;
+  const restedAt = movement && restingSince(since(points, movement.since), now);
+  if (!movement || restedAt === null) return;
+  if (restedAt - movement.since >= SHORTEST_MOVEMENT_MS)
+    detector.best = bestAfter(detector, restedAt);
   detector.movement = null;
   detector.restedAt = restedAt;
 };

@@ -5,17 +5,22 @@ import type { TrackPoint } from "./track";
 
 const TAKEOFF = { speedMs: 2, climbMs: 0.5, heldS: 20 };
 /** A change of height that the sensor's own wandering does not reach. */
-const SURE_HEIGHT_M = { barometer: 10, gps: 16 };
-/** No road is this steep, and no car climbs this fast. */
-const BALLOON = { gradient: 0.2, climbMs: 2.5 };
+const SURE_HEIGHT_M = { barometer: 10, gps: 20 };
+/** No road is this steep, and nobody walks uphill this fast. */
+const BALLOON = { gradient: 0.2, climbMs: 0.3 };
+/** The faintest drift that GPS can tell from standing still. */
+export const DRIFT_MS = 0.35;
 const ROAD = { speedMs: 12, reachedWithinS: 60 };
 
 /** Slower climbs take longer to show through the noise. */
 const CLIMB_WINDOWS_S = [20, 40, 80, 160];
 const LOOK_BACK_MS = 170 * SECOND_MS;
 const STRIDE_MS = 3.5 * SECOND_MS;
+const LONGEST_STRIDE_S = 60;
 const FEWEST_STRIDES = 3;
-const ACCURACY_M = { sharp: 5, blurred: 15 };
+/** A receiver smooths a jump over up to this many strides. */
+const JUMP_STRIDES = 4;
+const ACCURACY_M = { sharp: 5, blurred: 20 };
 
 /** A few seconds of track. */
 type Stride = { from: TrackPoint; to: TrackPoint; speedMs: number; climbMs: number };
@@ -32,7 +37,7 @@ const strideBetween = (from: TrackPoint, to: TrackPoint): Stride => {
   };
 };
 
-/** From 1 to 3: how much more evidence a poor signal calls for. */
+/** From 1 to 4: how much more evidence a poor signal calls for. */
 export const blurOf = ({ accuracyM }: TrackPoint): number =>
   Math.min(Math.max(accuracyM, ACCURACY_M.sharp), ACCURACY_M.blurred) / ACCURACY_M.sharp;
 
@@ -60,12 +65,15 @@ const windowOf = (strides: readonly Stride[], now: TrackPoint, seconds: number) 
 
 type Window = NonNullable<ReturnType<typeof windowOf>>;
 
-/** The rate kept up over a window and in three quarters of its strides. A jump holds none. */
-const held = ({ whole, parts }: Window, rateOf: (stride: Stride) => number) =>
-  Math.min(
-    rateOf(whole),
-    Float64Array.from(parts.map(rateOf)).sort()[(parts.length - 1) >> 2] ?? 0,
-  );
+/**
+ * The rate kept up both from end to end and in most strides, so that a jump holds none. A window
+ * that one jump could fill has to keep it up in every stride.
+ */
+const held = ({ whole, parts }: Window, rateOf: (stride: Stride) => number) => {
+  const rates = Float64Array.from(parts.map(rateOf)).sort();
+  const excused = Math.max(0, (parts.length - JUMP_STRIDES) >> 1);
+  return Math.min(rateOf(whole), rates[excused] ?? 0);
+};
 
 const heldSpeedMs = (window: Window | undefined) =>
   window ? held(window, (stride) => stride.speedMs) : 0;
@@ -73,15 +81,21 @@ const heldSpeedMs = (window: Window | undefined) =>
 const climbOver = (window: Window) => {
   const { whole, parts } = window;
   const rateMs = held(window, (stride) => stride.climbMs * Math.sign(whole.climbMs));
-  const sureM = parts.every(({ from, to }) => from.baroAltM !== null && to.baroAltM !== null)
-    ? SURE_HEIGHT_M.barometer
-    : SURE_HEIGHT_M.gps * blurOf(whole.to);
+  const byGps = parts.some(({ from, to }) => from.baroAltM === null || to.baroAltM === null);
+  const seenS = parts.reduce(
+    (sum, stride) => sum + Math.min(secondsOf(stride), LONGEST_STRIDE_S),
+    0,
+  );
+  const sureHeights =
+    (rateMs * seenS) / (byGps ? SURE_HEIGHT_M.gps * blurOf(whole.to) : SURE_HEIGHT_M.barometer);
   // Along the path, since hairpin bends make a road look steep from end to end.
   const speedMs = parts.reduce((sum, stride) => sum + stride.speedMs, 0) / parts.length;
+  const isSteep = rateMs > Math.max(BALLOON.gradient * speedMs, BALLOON.climbMs);
+  // GPS altitude wanders furthest on the ground, beside trees and vehicles.
+  const weight = byGps && whole.speedMs < DRIFT_MS ? 0.5 : 1;
   return {
-    sureHeights: rateMs > TAKEOFF.climbMs ? (rateMs * secondsOf(whole)) / sureM : 0,
-    isUp: whole.climbMs > 0,
-    isSteep: rateMs > Math.min(BALLOON.gradient * speedMs, BALLOON.climbMs),
+    liftsOff: whole.climbMs > 0 && rateMs > TAKEOFF.climbMs && sureHeights >= 1,
+    steepHeights: isSteep ? sureHeights * weight : 0,
   };
 };
 
@@ -113,8 +127,8 @@ export const judgeMotion = (points: readonly TrackPoint[], now: TrackPoint): Mot
   return {
     takingOff:
       heldSpeedMs(windowOf(strides, now, TAKEOFF.heldS * blurOf(now))) > TAKEOFF.speedMs ||
-      climbs.some((climb) => climb.isUp && climb.sureHeights >= 1),
-    steepHeights: Math.max(0, ...climbs.map((climb) => (climb.isSteep ? climb.sureHeights : 0))),
+      climbs.some((climb) => climb.liftsOff),
+    steepHeights: Math.max(0, ...climbs.map((climb) => climb.steepHeights)),
     driving: isDriving(strides, now),
   };
 };

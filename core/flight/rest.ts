@@ -2,21 +2,24 @@
 import { SECOND_MS } from "../time";
 import { GAP_MS } from "./colourRuns";
 import { bearingDeg, distanceM, lonNear, signedDegrees } from "./geo";
-import { blurOf } from "./motion";
+import { blurOf, DRIFT_MS } from "./motion";
 import { atOrBefore, indexAt, median } from "./series";
 import type { TrackPoint, TrackSample } from "./track";
 
 export const REST_MS = 120 * SECOND_MS;
 const REST_PARTS = 4;
+const SLOWEST_LOGGER_MS = 60 * SECOND_MS;
 /** How far a phone at rest seems to wander. */
 const WANDER_M = { across: 12, barometer: 4, gps: 10 };
 /** How far from the basket a phone is carried after landing. */
 const FIELD_M = 60;
 /** The faintest movement that dates a take-off or a landing. */
-const CREEP = { speedMs: 0.35, climbMs: 0.17, overMs: 30 * SECOND_MS };
+const CREEP = { speedMs: DRIFT_MS, climbMs: 0.17, overMs: 30 * SECOND_MS };
 /** A balloon holds its course. Somebody walking up to the basket does not. */
 const SAME_COURSE_DEG = 60;
 const WALKING_MS = 2;
+/** A pause this soon after a climb is in the air. */
+const LULL_MS = 90 * SECOND_MS;
 /** The least stillness that shows a touchdown when the recording ends. */
 const SHORTEST_HALT_MS = 8 * SECOND_MS;
 
@@ -41,13 +44,18 @@ const creepBetween = (from: TrackPoint, to: TrackPoint) => {
   };
 };
 
+/** A gap is not stillness, but a logger that writes one point a minute has no gaps. */
+const hasGap = (points: readonly TrackPoint[]) => {
+  const pauses = points.slice(1).map((point, index) => point.t - (points[index] ?? point).t);
+  return Math.max(...pauses) > GAP_MS + Math.min(median(pauses), SLOWEST_LOGGER_MS);
+};
+
 const staysInOnePlace = (points: readonly TrackPoint[], now: TrackPoint) => {
-  const start = indexAt(points, now.t - REST_MS + 1) - 1;
+  const start = Math.min(indexAt(points, now.t - REST_MS + 1) - 1, points.length - REST_PARTS);
   const first = points[start];
   if (!first || distanceM(first, now) > FIELD_M) return false;
   const window = points.slice(start);
-  if (window.some((point, index) => point.t - (window[index - 1] ?? point).t > GAP_MS))
-    return false;
+  if (hasGap(window)) return false;
 
   const size = window.length / REST_PARTS;
   const centres = Array.from({ length: REST_PARTS }, (_, part) =>
@@ -92,7 +100,8 @@ export const movingSince = (points: readonly TrackPoint[], now: TrackPoint): num
     const earlier = atOrBefore(points, point.t - CREEP.overMs) ?? points[0];
     const later = points[indexAt(points, point.t + CREEP.overMs)] ?? now;
     if (!earlier || earlier === point) return true;
-    if (point === now) return false;
+    const beforeLull = atOrBefore(points, point.t - LULL_MS) ?? earlier;
+    if (point === now || point.altM - beforeLull.altM > 2 * heightWanderM(point)) return false;
     const { speedMs, drifts, climbs } = creepBetween(earlier, point);
     const turnDeg = Math.abs(signedDegrees(bearingDeg(earlier, point) - bearingDeg(point, later)));
     return !(climbs || speedMs > WALKING_MS || (drifts && turnDeg < SAME_COURSE_DEG));

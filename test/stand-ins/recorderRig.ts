@@ -3,6 +3,8 @@ import { openRecorder } from "@crownline/mobile/services/recorder/recorder";
 import type { RecorderEvent } from "@crownline/mobile/services/recorder/types";
 import { openSettings } from "@crownline/mobile/services/settings";
 import { openDatabase } from "@crownline/mobile/services/storage/database";
+import { findFlight } from "@crownline/mobile/services/storage/flights";
+import { loadPoints } from "@crownline/mobile/services/storage/trackPoints";
 import type { Barometer, LocationSource } from "@crownline/mobile/types/sensors";
 import type {
   CrashArea,
@@ -99,3 +101,16 @@ export const openRecorderRig = async ({
 };
 
 export type RecorderRig = Awaited<ReturnType<typeof openRecorderRig>>;
+
+/** A rig with a flight under way, and what SQLite holds of that flight. */
+export const startRecorderRig = async (lasting: Partial<Lasting> = {}) => {
+  const rig = await openRecorderRig(lasting);
+  const flightId = await rig.recorder.start({ balloon: null, passengers: 0 });
+  return {
+    ...rig,
+    flightId,
+    state: rig.recorder.recording.getState,
+    flight: () => findFlight(rig.database, flightId),
+    points: () => loadPoints(rig.database, flightId),
+  };
+};

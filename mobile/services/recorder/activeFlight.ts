@@ -32,6 +32,7 @@ export const createActiveFlight = (
   let news: RecorderEvent[] = [];
   let failedAt: number | null = null;
   let heardAt = lastActiveAt(outing);
+  let isDateWrong = false;
 
   const now = () => Math.round(clock.now());
   const advanceTo = (t: number) => advance(outing, t, settings.getState().autoLanding);
@@ -71,7 +72,7 @@ export const createActiveFlight = (
     if (tracker.recent.length === 0)
       return silenceMs >= FIRST_FIX_DUE_MS ? "noFirstFix" : "searching";
     if (silenceMs >= WEAK_AFTER_MS) return "weak";
-    return Math.abs(outing.dateShiftMs) > DAY_MS ? "wrongDate" : "good";
+    return isDateWrong ? "wrongDate" : "good";
   };
 
   return {
@@ -91,6 +92,7 @@ export const createActiveFlight = (
       }
       if (points.length === 0) return;
       heardAt = now();
+      isDateWrong = delivery.every((fix) => Math.abs(fix.t - heardAt) > DAY_MS);
       news.push({ type: "points", flightId, points });
     },
 
