@@ -28,9 +28,9 @@ export type Palette = typeof LIGHT_PALETTE;
 
 export const DARK_PALETTE: Palette = {
   ...LIGHT_PALETTE,
-  skyTop: "#06324A",
-  skyMiddle: "#052638",
-  skyBottom: "#03151F",
+  skyTop: "#04202F",
+  skyMiddle: "#031925",
+  skyBottom: "#021018",
   card: "#16303F",
   primary: "#7CCBF5",
   onPrimary: "#04222F",

@@ -29,8 +29,9 @@ export const shootOnce = async (page: Page, name: string): Promise<void> => {
 /** Saves the app or the crew page in each variant, and checks it with axe in light and dark. */
 export const shoot = async (page: Page, name: string): Promise<void> => {
   for (const { size, colorScheme, units } of VARIANTS) {
-    await page.setViewportSize(size);
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.setViewportSize(size);
     await page.evaluate(
       async (change) => (await window.simulator?.openRuntime())?.settings.update(change),
       { units },

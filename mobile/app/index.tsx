@@ -1,4 +1,5 @@
 import { HomeHeader } from "../components/home/HomeHeader";
+import { LastFlight } from "../components/home/LastFlight";
 import { RecordCard } from "../components/home/RecordCard";
 import { Shortcuts } from "../components/home/Shortcuts";
 import { Screen } from "../components/ui/Screen";
@@ -11,6 +12,7 @@ const Home = () => {
       <HomeHeader />
       <RecordCard />
       <Shortcuts />
+      <LastFlight />
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import type { LiveLink } from "./live/types";
 import { openRecorder } from "./recorder/recorder";
 import type { Recorder } from "./recorder/types";
 import { openTiles, type Tiles } from "./tiles/tiles";
+import { passLoadToNextFlight } from "./waitingLoad";
 
 /** All that runs with or without a screen. There is one for each JavaScript runtime. */
 export type Runtime = Foundation & {
@@ -22,6 +23,7 @@ const assemble = async (phone: Phone): Promise<Runtime> => {
   const recorder = await openRecorder(foundation);
   const live = await openLiveLink({ ...foundation, recorder });
   const tiles = await openTiles(foundation);
+  passLoadToNextFlight({ ...foundation, recorder });
 
   // Covers the times without fixes. Timers stop while the screen is off, so deliveries tick too.
   setInterval(() => void recorder.tick().then(() => live.tick()), SECOND_MS);

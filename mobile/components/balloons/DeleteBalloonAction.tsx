@@ -1,18 +1,21 @@
 import type { Balloon } from "@crownline/core/records/balloon";
 import { useDeleteBalloon } from "../../hooks/useDeleteBalloon";
+import { useDraftBalloonId } from "../../hooks/useDraftBalloonId";
 import { askToConfirm } from "../../utils/confirm";
 import { IconAction } from "../ui/IconAction";
 
+const DRAFT_USES_IT = "Your draft load uses this balloon, and will need another.";
 const FLIGHTS_KEEP_IT = "Saved flights keep its name and registration.";
 
 type Props = { balloon: Balloon; onDeleted: () => void };
 
 export const DeleteBalloonAction = ({ balloon, onDeleted }: Props) => {
   const deleting = useDeleteBalloon();
+  const inDraft = useDraftBalloonId() === balloon.id;
   const remove = async () => {
     const agreed = await askToConfirm({
       title: `Delete ${balloon.name}?`,
-      message: FLIGHTS_KEEP_IT,
+      message: inDraft ? `${DRAFT_USES_IT} ${FLIGHTS_KEEP_IT}` : FLIGHTS_KEEP_IT,
       confirmLabel: "Delete",
       destructive: true,
     });

@@ -1,12 +1,15 @@
 import { formatQuantity } from "@crownline/core/display/figures";
 import { router } from "expo-router";
+import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useRecording } from "../../hooks/useRecording";
 import { useUnits } from "../../hooks/useUnits";
+import { LocationNotice, preventsRecording } from "../preflight/LocationNotice";
 import { HeroButton } from "./HeroButton";
 
 const PHASES = { waiting: "Waiting for take-off", flying: "Flying", landed: "Landed" };
 
 export const RecordCard = () => {
+  const access = useLocationAccess();
   const { altitude } = useUnits();
   const progress = useRecording((recording) => {
     if (!recording || recording.phase === "watching") return null;
@@ -27,11 +30,15 @@ export const RecordCard = () => {
     );
   }
   return (
-    <HeroButton
-      icon="record-circle-outline"
-      title="Start recording"
-      detail="Take-off is found for you"
-      onPress={() => router.navigate("/preflight")}
-    />
+    <>
+      <HeroButton
+        icon="record-circle-outline"
+        title="Start recording"
+        detail="Take-off is found for you"
+        disabled={preventsRecording(access)}
+        onPress={() => router.navigate("/preflight")}
+      />
+      {preventsRecording(access) && <LocationNotice access={access} />}
+    </>
   );
 };

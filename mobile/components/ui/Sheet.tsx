@@ -7,10 +7,17 @@ import { COLUMN, GAP, GUTTER, RADIUS } from "../../theme/tokens";
 import { IconAction } from "./IconAction";
 import { Words } from "./Words";
 
-type Props = { title: string; onClose: () => void; footer?: ReactNode; children: ReactNode };
+type Props = {
+  title: string;
+  onClose: () => void;
+  /** Stays below the title, at full width. */
+  band?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** A panel at the foot of the screen, within reach of one thumb. Open for as long as it is mounted. */
-export const Sheet = ({ title, onClose, footer, children }: Props) => {
+export const Sheet = ({ title, onClose, band, footer, children }: Props) => {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -41,6 +48,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props) => {
               </Words>
               <IconAction icon="close" label="Close" tone="muted" onPress={onClose} />
             </View>
+            {band}
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
