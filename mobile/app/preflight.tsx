@@ -1,13 +1,15 @@
 import { PreflightSheet } from "../components/preflight/PreflightSheet";
 import { useBalloons } from "../hooks/useBalloons";
-import { useUsualBalloon } from "../hooks/useUsualBalloon";
+import { useLatestFlight } from "../hooks/useLatestFlight";
 
 const Preflight = () => {
   const balloons = useBalloons();
-  const usual = useUsualBalloon();
+  const lastFlight = useLatestFlight("saved");
+  if (balloons.isPending || lastFlight.isPending) return null;
   // A list that cannot be read must not keep the pilot from recording.
-  if (!balloons.isFetchedAfterMount || !usual.isFetchedAfterMount) return null;
-  return <PreflightSheet balloons={balloons.data ?? []} usualBalloonId={usual.data} />;
+  return (
+    <PreflightSheet balloons={balloons.data ?? []} usualBalloonId={lastFlight.data?.balloonId} />
+  );
 };
 
 export default Preflight;

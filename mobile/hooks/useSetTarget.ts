@@ -1,4 +1,4 @@
-import type { Position } from "@crownline/core/flight/track";
+import type { Target } from "@crownline/core/records/target";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "../providers/RuntimeProvider";
 import { saveTarget } from "../services/storage/target";
@@ -8,11 +8,8 @@ export const useSetTarget = () => {
   const { keyValues, clock } = useRuntime();
   const cache = useQueryClient();
   return useMutation({
-    mutationFn: (place: (Position & { name?: string }) | null) =>
-      saveTarget(
-        keyValues,
-        place && { ...place, name: place.name || "Target", setAt: clock.now() },
-      ),
+    mutationFn: (place: Omit<Target, "setAt"> | null) =>
+      saveTarget(keyValues, place && { ...place, setAt: clock.now() }),
     onSuccess: () => cache.invalidateQueries({ queryKey: ["target"] }),
   });
 };

@@ -3,7 +3,7 @@ import { useLiveState } from "../../hooks/useLiveState";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import type { Recording } from "../../services/recorder/types";
 import { SHADOW } from "../../theme/tokens";
-import { FOREGROUND_WARNING, LocationNotice, preventsRecording } from "../preflight/LocationNotice";
+import { canRecord, FOREGROUND_WARNING, LocationNotice } from "../preflight/LocationNotice";
 import { ActionButton } from "../ui/ActionButton";
 import { Notice } from "../ui/Notice";
 
@@ -42,10 +42,10 @@ const FlightBanners = ({ gps, storageFailing }: Props) => {
           style={SHADOW}
         />
       )}
-      {preventsRecording(access) ? (
-        <LocationNotice access={access} style={SHADOW} />
-      ) : (
+      {canRecord(access) ? (
         gpsNotice && <Notice {...gpsNotice} style={SHADOW} />
+      ) : (
+        <LocationNotice style={SHADOW} />
       )}
       {connection === "offline" && (
         <Notice

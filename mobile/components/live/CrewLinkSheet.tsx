@@ -13,6 +13,7 @@ import { Columns } from "../ui/Columns";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
 import { Words } from "../ui/Words";
+import { RemoveTrackAction } from "./RemoveTrackAction";
 
 const QR_SIZE = 196;
 
@@ -23,9 +24,9 @@ const describeSharing = ({ withCrew, connection, watchers }: LiveState): string 
   return watchers === 0 ? "Nobody is watching yet" : `${formatNumber(watchers)} watching`;
 };
 
-type Props = { onClose: () => void };
+type Props = { flightId: string; onClose: () => void };
 
-export const CrewLinkSheet = ({ onClose }: Props) => {
+export const CrewLinkSheet = ({ flightId, onClose }: Props) => {
   const { shareSheet } = useRuntime();
   const state = useLiveState();
   const sharing = useShareWithCrew();
@@ -70,6 +71,7 @@ export const CrewLinkSheet = ({ onClose }: Props) => {
           </Columns>
         </>
       )}
+      <RemoveTrackAction flightId={flightId} />
     </Sheet>
   );
 };

@@ -8,16 +8,19 @@ import { CrewLinkSheet } from "./CrewLinkSheet";
 import { HoldToStop } from "./HoldToStop";
 import { MAP_GAP } from "./layout";
 
-const Actions = () => {
-  const { withCrew, watchers, connection } = useLiveState();
+type Props = { flightId: string };
+
+const Actions = ({ flightId }: Props) => {
+  const { withCrew, watchers } = useLiveState();
   const stopping = useStopFlight();
   const [linkShown, setLinkShown] = useState(false);
-  const isWatched = connection === "online" && watchers > 0;
   return (
     <>
       <Columns style={styles.row}>
         <ActionButton
-          label={!withCrew ? "Crew link off" : isWatched ? `Crew link · ${watchers}` : "Crew link"}
+          label={
+            !withCrew ? "Crew link off" : watchers > 0 ? `Crew link · ${watchers}` : "Crew link"
+          }
           icon={withCrew ? "access-point" : "access-point-off"}
           look="raised"
           onPress={() => setLinkShown(true)}
@@ -25,7 +28,7 @@ const Actions = () => {
         />
         <HoldToStop busy={stopping.isPending} onStop={stopping.mutate} />
       </Columns>
-      {linkShown && <CrewLinkSheet onClose={() => setLinkShown(false)} />}
+      {linkShown && <CrewLinkSheet flightId={flightId} onClose={() => setLinkShown(false)} />}
     </>
   );
 };

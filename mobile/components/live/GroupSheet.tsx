@@ -1,24 +1,22 @@
 import { formatAge, formatDirection, formatQuantity } from "@crownline/core/display/figures";
+import { formatRange } from "@crownline/core/display/formatRange";
 import { bandAt } from "@crownline/core/flight/bands";
 import { bearingDeg, distanceM } from "@crownline/core/flight/geo";
 import type { Position } from "@crownline/core/flight/track";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useChangeGroupCode } from "../../hooks/useChangeGroupCode";
 import { useLiveState } from "../../hooks/useLiveState";
 import { useNow } from "../../hooks/useNow";
 import { useSettings } from "../../hooks/useSettings";
 import { useUnits } from "../../hooks/useUnits";
 import type { PilotInView } from "../../services/scene/groupFlights";
 import { GAP, TARGET } from "../../theme/tokens";
-import { groupCodeRule } from "../../utils/fieldRules";
-import { TextPrompt } from "../form/TextPrompt";
 import { ActionButton } from "../ui/ActionButton";
 import { Sheet } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
 import { Words } from "../ui/Words";
 import { BandSwatch } from "./BandSwatch";
-import { formatRange } from "./formatRange";
+import { GroupCodePrompt } from "./GroupCodePrompt";
 
 const STATUS_WORDS = {
   waiting: "On the ground",
@@ -39,26 +37,9 @@ export const GroupSheet = ({ pilots, here, onChoose, onClose }: Props) => {
   const { bandHeightM } = useSettings();
   const units = useUnits();
   const now = useNow();
-  const regrouping = useChangeGroupCode();
   const [editing, setEditing] = useState(false);
 
-  if (editing) {
-    const stopEditing = () => setEditing(false);
-    return (
-      <TextPrompt
-        title="Pilots nearby"
-        label="Group code"
-        hint="Anyone with the same code sees where you fly. Leave it empty to stay out of groups."
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={groupCode}
-        rule={groupCodeRule}
-        busy={regrouping.isPending}
-        onSave={(code) => regrouping.mutate(code, { onSuccess: stopEditing })}
-        onClose={stopEditing}
-      />
-    );
-  }
+  if (editing) return <GroupCodePrompt code={groupCode} onClose={() => setEditing(false)} />;
 
   const awayM = ({ position }: PilotInView) => (here ? distanceM(here, position) : 0);
   const nobody = !groupCode

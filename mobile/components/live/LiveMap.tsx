@@ -1,78 +1,78 @@
-import { bearingDeg } from "@crownline/core/flight/geo";
-import { steerTo } from "@crownline/core/flight/steering";
+import type { Position } from "@crownline/core/flight/track";
 import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBaseLayers } from "../../hooks/useBaseLayers";
 import { useFollowCamera } from "../../hooks/useFollowCamera";
+import { useOverlayRequest } from "../../hooks/useOverlayRequest";
 import { useOwnPosition } from "../../hooks/useOwnPosition";
 import { useReviewAfterStop } from "../../hooks/useReviewAfterStop";
 import { useScene } from "../../hooks/useScene";
 import { useSetTarget } from "../../hooks/useSetTarget";
-import { useSettings } from "../../hooks/useSettings";
 import { useSize } from "../../hooks/useSize";
 import { useTarget } from "../../hooks/useTarget";
-import { useUnits } from "../../hooks/useUnits";
 import { COLUMN } from "../../theme/tokens";
-import { goBack } from "../../utils/navigation";
-import { BaseMap } from "../map/BaseMap";
-import { MapButton } from "../map/MapButton";
+import { ShapeCard } from "../overlays/ShapeCard";
+import type { TappedShape } from "../overlays/tappedShape";
+import { useOverlayShapes } from "../overlays/useOverlayShapes";
 import { ActionButton } from "../ui/ActionButton";
-import { Banners } from "./Banners";
 import { FlightActions } from "./FlightActions";
-import { GroupSheet } from "./GroupSheet";
-import { InstrumentStrip } from "./InstrumentStrip";
 import { LandingBanner } from "./LandingBanner";
 import { MAP_GAP, MAP_MARGIN } from "./layout";
-import { Legend } from "./Legend";
-import { balloonMarker, minuteMarker, pilotMarker, targetMarker, youMarker } from "./markers";
-import { TargetCard } from "./TargetCard";
+import { MapHead } from "./MapHead";
+import { MapTools } from "./MapTools";
+import { SceneMap } from "./SceneMap";
 
 const ATTRIBUTION_HEIGHT = 22;
-const BALLOON_CLEARANCE = 64;
-const TALLEST_LEGEND = 240;
+/** Between the lowest banner and the followed balloon's basket. */
+const BALLOON_CLEARANCE = 68;
+const MESSAGES_SHARE = 0.36;
+const SMALLEST_SCREEN = { height: 640 };
 
 export const LiveMap = () => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { altitude } = useUnits();
-  const { bandHeightM } = useSettings();
+  const { mapType } = useBaseLayers();
   const target = useTarget();
   const aiming = useSetTarget();
-  const { recording, lineBatches, marks, bands, pilots, steering } = useScene(target);
+  const scene = useScene(target);
+  const { recording } = scene;
   const here = useOwnPosition(recording);
-  useReviewAfterStop(recording?.flightId);
-  const [sheet, setSheet] = useState<"group" | null>(null);
-  const [screen, onScreenLayout] = useSize();
-  const [top, onTopLayout] = useSize();
-  const [middle, onMiddleLayout] = useSize();
-  const covered = insets.top + (top?.height ?? 0) + BALLOON_CLEARANCE;
-  const view = useFollowCamera(here, Math.max(0, covered - (screen?.height ?? Infinity) / 2));
+  const overlays = useOverlayShapes(here);
+  const [tapped, setTapped] = useState<TappedShape | null>(null);
 
-  const pilotMarkers = useMemo(
-    () => pilots.map((pilot) => pilotMarker(pilot, altitude, bandHeightM)),
-    [pilots, altitude, bandHeightM],
-  );
-  const markers = [...pilotMarkers];
-  if (target) markers.push(targetMarker(target));
-  if (here) {
-    markers.push(...marks.map((mark) => minuteMarker(mark, bearingDeg(here, mark.position))));
-    markers.push(recording?.latest ? balloonMarker(here) : youMarker(here));
-  }
+  const [screen, onScreenLayout] = useSize();
+  const [head, onHeadLayout] = useSize();
+  const { height } = screen ?? SMALLEST_SCREEN;
+  const covered = insets.top + (head?.height ?? 0) + BALLOON_CLEARANCE;
+  const view = useFollowCamera(here, Math.max(0, covered - height / 2));
+  useOverlayRequest(view.lookAt);
+  useReviewAfterStop(recording?.flightId);
+
+  const steerTo = (position: Position, name = "Target") => {
+    setTapped(null);
+    aiming.mutate({ ...position, name });
+  };
 
   return (
     <View style={styles.fill} onLayout={onScreenLayout}>
-      {isFocused && <StatusBar style="dark" />}
-      <BaseMap
-        style={StyleSheet.absoluteFill}
-        attributionBottom={insets.bottom}
+      {isFocused && mapType === "open" && <StatusBar style="dark" />}
+      <SceneMap
+        scene={scene}
+        overlays={overlays}
+        here={here}
+        target={target}
         camera={view.camera}
-        lineBatches={lineBatches}
-        markers={markers}
         onPan={view.onPan}
-        onViewportChange={view.onViewportChange}
-        onLongPress={aiming.mutate}
+        onViewportChange={(viewport) => {
+          view.onViewportChange(viewport);
+          overlays.onViewportChange(viewport);
+        }}
+        onPress={(position) => setTapped(overlays.shapeAt(position))}
+        onMarkerPress={(id) => setTapped(overlays.shapeOfMarker(id))}
+        onLongPress={steerTo}
       />
       <View
         style={[
@@ -80,94 +80,62 @@ export const LiveMap = () => {
           { paddingTop: insets.top + MAP_GAP, paddingBottom: insets.bottom + ATTRIBUTION_HEIGHT },
         ]}
       >
-        <View style={styles.stack} onLayout={onTopLayout}>
-          {recording && <InstrumentStrip recording={recording} />}
-          <View style={styles.row}>
-            <MapButton icon="arrow-left" label="Back" onPress={goBack} />
-            <View style={[styles.stack, styles.fill]}>
-              {recording && (
-                <Banners gps={recording.gps} storageFailing={recording.storageFailing} />
-              )}
-              {target && (
-                <TargetCard
-                  name={target.name}
-                  steering={steering ?? (here && steerTo(here, target, []))}
-                  hasWinds={bands.some(({ wind }) => wind)}
-                  onClear={() => aiming.mutate(null)}
-                />
-              )}
-            </View>
-          </View>
-        </View>
-        <View style={styles.middle} onLayout={onMiddleLayout}>
-          <View style={styles.stack}>
-            {recording?.latest && (
-              <Legend
-                bands={bands}
-                altM={recording.latest.altM}
-                maxHeight={Math.min(TALLEST_LEGEND, (middle?.height ?? 0) / 2)}
-              />
-            )}
-          </View>
-          <View style={styles.stack}>
-            <MapButton
-              icon="crosshairs-gps"
-              label="Recentre"
-              highlighted={!view.isFollowing}
-              onPress={view.follow}
-            />
-            {recording && (
-              <MapButton
-                icon="account-multiple-outline"
-                label="Pilots nearby"
-                onPress={() => setSheet("group")}
-              />
-            )}
-          </View>
-        </View>
-        {recording?.stopsAt ? <LandingBanner stopsAt={recording.stopsAt} /> : null}
-        {recording ? (
-          <FlightActions />
-        ) : (
-          <ActionButton
-            label="Start recording"
-            icon="record-circle-outline"
-            look="danger"
-            onPress={() => router.navigate("/preflight")}
+        <View style={styles.stack} onLayout={onHeadLayout}>
+          <MapHead
+            scene={scene}
+            here={here}
+            target={target}
+            hidesShapes={overlays.isPartial}
+            messagesHeight={height * MESSAGES_SHARE}
           />
-        )}
-      </View>
-      {sheet === "group" && (
-        <GroupSheet
-          pilots={pilots}
+        </View>
+        <MapTools
+          scene={scene}
           here={here}
-          onChoose={(centre) => {
-            view.lookAt({ centre });
-            setSheet(null);
-          }}
-          onClose={() => setSheet(null)}
+          isFollowing={view.isFollowing}
+          onFollow={view.follow}
+          onLookAt={(centre) => view.lookAt({ centre })}
         />
-      )}
+        <View style={styles.stack}>
+          {recording?.stopsAt ? (
+            <LandingBanner stopsAt={recording.stopsAt} />
+          ) : (
+            tapped && (
+              <ShapeCard
+                shape={tapped}
+                action={
+                  <ActionButton
+                    label="Steer here"
+                    icon="target"
+                    look="tint"
+                    onPress={() => steerTo(tapped.position, tapped.name)}
+                  />
+                }
+                onClose={() => setTapped(null)}
+              />
+            )
+          )}
+          {recording ? (
+            <FlightActions flightId={recording.flightId} />
+          ) : (
+            <ActionButton
+              label="Start recording"
+              icon="record-circle-outline"
+              look="danger"
+              onPress={() => {
+                view.follow();
+                router.navigate("/preflight");
+              }}
+            />
+          )}
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  controls: {
-    ...COLUMN,
-    flex: 1,
-    gap: MAP_GAP,
-    paddingHorizontal: MAP_MARGIN,
-    pointerEvents: "box-none",
-  },
-  stack: { gap: MAP_GAP, pointerEvents: "box-none" },
-  row: { flexDirection: "row", alignItems: "flex-start", gap: MAP_GAP, pointerEvents: "box-none" },
-  middle: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-    pointerEvents: "box-none",
-  },
+  controls: { flex: 1, gap: MAP_GAP, paddingHorizontal: MAP_MARGIN, pointerEvents: "box-none" },
+  stack: { ...COLUMN, gap: MAP_GAP, pointerEvents: "box-none" },
 });

@@ -1,4 +1,5 @@
 import { formatAge, formatDirection, formatQuantity } from "@crownline/core/display/figures";
+import { formatRange } from "@crownline/core/display/formatRange";
 import type { Steering } from "@crownline/core/flight/steering";
 import { StyleSheet, View } from "react-native";
 import { useUnits } from "../../hooks/useUnits";
@@ -8,7 +9,6 @@ import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { Words } from "../ui/Words";
 import { BandSwatch } from "./BandSwatch";
-import { formatRange } from "./formatRange";
 
 /** Nearer than the winds can be measured. */
 const OVERHEAD_M = 10;

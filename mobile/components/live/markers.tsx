@@ -18,7 +18,7 @@ const CENTRE = { x: 0.5, y: 0.5 };
 const BALLOON = { width: 33, height: 44 };
 const DOT = { width: 18, height: 18 };
 const RING = { width: 30, height: 30 };
-const MINUTE_MARK = { width: 36, height: 28, dot: 11 };
+const MINUTE_MARK = { width: 40, height: 25, dot: 11 };
 const TAG = { height: 22, gap: 3, maxNameWidth: 120, characterWidth: 8 };
 
 export const balloonMarker = (position: Position): MapMarker => ({
@@ -55,14 +55,14 @@ export const targetMarker = (target: Target): MapMarker => ({
   anchor: CENTRE,
 });
 
-/** The label sits below the dot when the line runs to the north-east or south-west, and so clear of it. */
+/** The label sits beside the dot, above or below it, whichever keeps it clear of the line. */
 export const minuteMarker = (
   { minutes, position }: ProjectionMark,
   towardsDeg: number,
 ): MapMarker => {
   const { width, height, dot } = MINUTE_MARK;
   const labelBelow = towardsDeg % 180 < 90;
-  const dotTop = labelBelow ? 2 : height - dot - 2;
+  const dotTop = labelBelow ? 0 : height - dot;
   return {
     id: `minute-${minutes}`,
     position,
@@ -70,9 +70,11 @@ export const minuteMarker = (
     face: (
       <View style={{ width, height, justifyContent: labelBelow ? "flex-end" : "flex-start" }}>
         <View style={[styles.minuteDot, { top: dotTop }]} />
-        <Text allowFontScaling={false} style={styles.minutes}>
-          {minutes}′
-        </Text>
+        <View style={styles.minuteTag}>
+          <Text allowFontScaling={false} style={styles.minutes}>
+            {minutes}′
+          </Text>
+        </View>
       </View>
     ),
     faceKey: `${minutes} ${labelBelow}`,
@@ -136,13 +138,14 @@ const styles = StyleSheet.create({
     borderColor: WHITE,
     backgroundColor: INK,
   },
-  minutes: {
-    marginLeft: MINUTE_MARK.dot + 2,
-    fontFamily: FONT.bold,
-    fontSize: 14,
-    lineHeight: 20,
-    color: INK,
+  minuteTag: {
+    alignSelf: "flex-start",
+    marginLeft: MINUTE_MARK.dot,
+    paddingHorizontal: 4,
+    borderRadius: 6,
+    backgroundColor: WHITE,
   },
+  minutes: { fontFamily: FONT.bold, fontSize: 13, lineHeight: 17, color: INK },
   pilot: { alignItems: "center", gap: TAG.gap },
   tag: {
     flexDirection: "row",

@@ -1,4 +1,5 @@
 import type { StyleProp, ViewStyle } from "react-native";
+import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import type { LocationAccess } from "../../types/sensors";
 import { ActionButton } from "../ui/ActionButton";
@@ -33,13 +34,15 @@ const NOTICES = {
   always: null,
 } as const satisfies Record<LocationAccess, unknown>;
 
-export const preventsRecording = (access: LocationAccess | undefined): boolean =>
-  access !== undefined && NOTICES[access]?.kind === "danger";
+/** True too while the pilot has yet to be asked. */
+export const canRecord = (access: LocationAccess | undefined): boolean =>
+  access === undefined || NOTICES[access]?.kind !== "danger";
 
-type Props = { access: LocationAccess | undefined; style?: StyleProp<ViewStyle> };
+type Props = { style?: StyleProp<ViewStyle> };
 
 /** What the location permission means for a recording, and the way to change it. */
-export const LocationNotice = ({ access, style }: Props) => {
+export const LocationNotice = ({ style }: Props) => {
+  const access = useLocationAccess();
   const { location } = useRuntime();
   const notice = access && NOTICES[access];
   if (!notice) return null;

@@ -7,7 +7,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { boolean, number, object, string } from "yup";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useRecording } from "../../hooks/useRecording";
+import { useRecordingStage } from "../../hooks/useRecordingStage";
 import { useRequestLocation } from "../../hooks/useRequestLocation";
 import { useSettings } from "../../hooks/useSettings";
 import { useStartFlight } from "../../hooks/useStartFlight";
@@ -19,9 +19,9 @@ import { SwitchField } from "../form/SwitchField";
 import { TextField } from "../form/TextField";
 import { ActionButton } from "../ui/ActionButton";
 import { Sheet } from "../ui/Sheet";
-import { LocationNotice, preventsRecording } from "./LocationNotice";
+import { canRecord, LocationNotice } from "./LocationNotice";
 
-const MAX_PASSENGERS = 32;
+const MAX_PASSENGERS = 40;
 
 const rules = object({
   balloonId: string().defined().nullable(),
@@ -57,10 +57,7 @@ export const PreflightSheet = ({ balloons, usualBalloonId }: Props) => {
   const { dirtyFields } = formState;
   const allowLeaving = useLeaveGuard(Boolean(dirtyFields.groupCode || dirtyFields.displayName));
 
-  const isRecording = useRecording(
-    (recording) => recording !== null && recording.phase !== "watching",
-  );
-  const hasStarted = isRecording && !starting.isPending;
+  const hasStarted = useRecordingStage() === "recording" && !starting.isPending;
   useEffect(() => {
     if (!hasStarted) return;
     allowLeaving();
@@ -86,12 +83,12 @@ export const PreflightSheet = ({ balloons, usualBalloonId }: Props) => {
           icon="record-circle-outline"
           look="danger"
           busy={asking.isPending || starting.isPending}
-          disabled={preventsRecording(access)}
+          disabled={!canRecord(access)}
           onPress={start}
         />
       }
     >
-      <LocationNotice access={access} />
+      <LocationNotice />
       <SelectField
         control={control}
         name="balloonId"

@@ -42,16 +42,21 @@ export const emptyScene = (recording: Recording | null): Scene => ({
   steering: null,
 });
 
-const guideLines = (here: Position, ahead: Position | undefined, target: Position | null) => {
-  const lines: MapLine[] = [];
-  const guide = { level: "guide", width: 2 } as const;
-  if (target) lines.push({ ...guide, id: "course", points: [here, target], colour: TARGET_COLOUR });
-  if (ahead) {
-    const colour = TRACK_OUTLINE_COLOUR;
-    lines.push({ ...guide, id: "projection", points: [here, ahead], colour, dashed: true });
-  }
-  return { id: "guides", lines };
-};
+/** Keeps a thin line visible on satellite pictures. */
+const GUIDE_CASING = { level: "trackOutline", colour: "#FFFFFFB3", width: 5 } as const;
+
+const guideLine = (id: string, points: Position[], colour: string, dashed: boolean): MapLine[] => [
+  { id: `${id}-casing`, points, ...GUIDE_CASING },
+  { id, points, level: "guide", colour, width: 2, dashed },
+];
+
+const guideLines = (here: Position, ahead: Position | undefined, target: Position | null) => ({
+  id: "guides",
+  lines: [
+    ...(target ? guideLine("course", [here, target], TARGET_COLOUR, false) : []),
+    ...(ahead ? guideLine("projection", [here, ahead], TRACK_OUTLINE_COLOUR, true) : []),
+  ],
+});
 
 /** Gives a function that makes each next scene of one flight, at a cost that doesn't grow with it. */
 export const createSceneBuilder = (bandHeightM: number) => {

@@ -14,18 +14,21 @@ const drawn = (level: "track" | "group", points: typeof CLIMB) => {
   return { ...drawing, lines: () => drawing.batches().flatMap(({ lines }) => lines) };
 };
 
-test("a new point replaces one batch, and in it one line and its outline", () => {
+test("a new point replaces one batch, which holds one line and its outline", () => {
   const drawing = drawn("track", CLIMB.slice(0, 395));
-  const [batches, lines] = [drawing.batches(), drawing.lines()];
+  const before = drawing.batches();
   drawing.extend(CLIMB.slice(395, 396));
-
-  expect(batches).toHaveLength(3);
-  expect(drawing.batches().filter((batch) => !batches.includes(batch))).toHaveLength(1);
-  expect(drawing.lines().filter((line) => !lines.includes(line))).toMatchObject([
-    { level: "trackOutline", colour: TRACK_OUTLINE_COLOUR },
-    { level: "track" },
+  expect(drawing.batches().filter((batch) => !before.includes(batch))).toMatchObject([
+    { lines: [{ level: "trackOutline", colour: TRACK_OUTLINE_COLOUR }, { level: "track" }] },
   ]);
-  expect(drawing.lines().map(({ id }) => id)).toEqual([...new Set(lines.map(({ id }) => id))]);
+});
+
+test("point by point gives the same batches as all at once, and no id twice", () => {
+  const drawing = drawn("track", []);
+  for (const point of CLIMB) drawing.extend([point]);
+  expect(drawing.batches()).toEqual(drawn("track", CLIMB).batches());
+  expect(drawing.batches()).toHaveLength(4);
+  expect(new Set(drawing.lines().map(({ id }) => id)).size).toBe(80);
 });
 
 test("a gap is one dashed line", () => {

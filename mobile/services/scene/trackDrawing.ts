@@ -4,7 +4,7 @@ import type { TrackSample } from "@crownline/core/flight/track";
 import type { LineBatch, MapLine } from "../../types/map";
 
 export type TrackDrawing = {
-  /** Takes later points. Lines and batches that they don't touch keep their identity. */
+  /** Takes later points. The growing run is a batch of its own, so a map redraws only that. */
   extend(points: readonly TrackSample[]): void;
   /** Lets go of the batches that end before `t`. */
   dropBefore(t: number): void;
@@ -25,7 +25,7 @@ export const createTrackDrawing = (
 ): TrackDrawing => {
   const { outlineLevel, width, outlineWidth, runsPerBatch } = STYLES[level];
   const runs: ColourRun[] = [];
-  const linesByRun: MapLine[][] = [];
+  const linesOfFinished: MapLine[][] = [];
   let batches: LineBatch[] = [];
   let droppedRuns = 0;
 
@@ -44,25 +44,34 @@ export const createTrackDrawing = (
   return {
     extend(points) {
       if (points.length === 0) return;
-      const [count, lastRun] = [runs.length, runs.at(-1)];
+      const finishedBefore = linesOfFinished.length;
       extendRuns(runs, points, bandHeightM);
-      const firstChanged = runs[count - 1] === lastRun ? count : count - 1;
-      runs.slice(firstChanged).forEach((run, offset) => {
-        linesByRun[firstChanged + offset] = linesOf(run, idAt(firstChanged + offset));
-      });
+      const changed = runs
+        .slice(finishedBefore)
+        .map((run, offset) => linesOf(run, idAt(finishedBefore + offset)));
+      const growing = { id: `${trackId}-growing`, lines: changed.pop() ?? [] };
 
-      batches = batches.slice(0, Math.floor(firstChanged / runsPerBatch));
-      for (let start = batches.length * runsPerBatch; start < runs.length; start += runsPerBatch) {
+      batches = batches.slice(
+        0,
+        changed.length > 0 ? Math.floor(finishedBefore / runsPerBatch) : -1,
+      );
+      for (const lines of changed) linesOfFinished.push(lines);
+      for (
+        let start = batches.length * runsPerBatch;
+        start < linesOfFinished.length;
+        start += runsPerBatch
+      ) {
         batches.push({
           id: idAt(start),
-          lines: linesByRun.slice(start, start + runsPerBatch).flat(),
+          lines: linesOfFinished.slice(start, start + runsPerBatch).flat(),
         });
       }
+      batches.push(growing);
     },
     dropBefore(t) {
       while ((runs[runsPerBatch]?.points[0]?.t ?? t) < t) {
         runs.splice(0, runsPerBatch);
-        linesByRun.splice(0, runsPerBatch);
+        linesOfFinished.splice(0, runsPerBatch);
         batches = batches.slice(1);
         droppedRuns += runsPerBatch;
       }

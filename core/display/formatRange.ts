@@ -1,5 +1,5 @@
-import { formatQuantity } from "@crownline/core/display/figures";
-import type { Units } from "@crownline/core/display/units";
+import { formatQuantity } from "./figures";
+import type { Units } from "./units";
 
 const NEAR_M = 1000;
 

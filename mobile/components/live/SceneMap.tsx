@@ -1,0 +1,49 @@
+import { bearingDeg } from "@crownline/core/flight/geo";
+import type { Position } from "@crownline/core/flight/track";
+import type { Target } from "@crownline/core/records/target";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSettings } from "../../hooks/useSettings";
+import { useUnits } from "../../hooks/useUnits";
+import type { Scene } from "../../services/scene/scene";
+import type { MapViewProps } from "../../types/map";
+import { BaseMap } from "../map/BaseMap";
+import { balloonMarker, minuteMarker, pilotMarker, targetMarker, youMarker } from "./markers";
+
+type Drawn = "lineBatches" | "polygons" | "markers";
+
+type Props = Omit<MapViewProps, "mapType" | "tileLayers" | Drawn> & {
+  scene: Scene;
+  overlays: Required<Pick<MapViewProps, Drawn>>;
+  here: Position | null;
+  target: Target | null;
+};
+
+/** The map under the Live Map's controls: overlays, tracks and everything that marks a place. */
+export const SceneMap = ({ scene, overlays, here, target, ...map }: Props) => {
+  const { bottom } = useSafeAreaInsets();
+  const { altitude } = useUnits();
+  const { bandHeightM } = useSettings();
+  const pilotMarkers = useMemo(
+    () => scene.pilots.map((pilot) => pilotMarker(pilot, altitude, bandHeightM)),
+    [scene.pilots, altitude, bandHeightM],
+  );
+
+  const markers = [...overlays.markers, ...pilotMarkers];
+  if (target) markers.push(targetMarker(target));
+  if (here) {
+    markers.push(...scene.marks.map((mark) => minuteMarker(mark, bearingDeg(here, mark.position))));
+    markers.push(scene.recording?.latest ? balloonMarker(here) : youMarker(here));
+  }
+  return (
+    <BaseMap
+      {...map}
+      style={StyleSheet.absoluteFill}
+      attributionBottom={bottom}
+      polygons={overlays.polygons}
+      lineBatches={overlays.lineBatches.concat(scene.lineBatches)}
+      markers={markers}
+    />
+  );
+};
