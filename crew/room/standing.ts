@@ -1,7 +1,10 @@
-import { GAP_MS } from "@crownline/core/flight/colourRuns";
 import type { FlightStatus } from "@crownline/core/protocol/fields";
+import { MINUTE_MS } from "@crownline/core/time";
 import type { RoomPoint } from "./room";
 import type { Watch } from "./watchRoom";
+
+/** Aloft, a phone often needs half a minute to find the next mast. */
+const LOST_AFTER_MS = MINUTE_MS;
 
 /** "lost" is the balloon's signal, and "offline" the viewer's. */
 export type Standing = FlightStatus | "lost" | "offline";
@@ -10,6 +13,6 @@ export type Standing = FlightStatus | "lost" | "offline";
 export const standingOf = ({ room, link }: Watch, latest: RoomPoint): Standing => {
   if (room.status === "landed" || room.status === "ended") return room.status;
   if (link === "offline") return "offline";
-  if (room.heardAt - latest.t > GAP_MS) return "lost";
+  if (room.heardAt - latest.t > LOST_AFTER_MS) return "lost";
   return room.status === "flying" ? "flying" : "waiting";
 };

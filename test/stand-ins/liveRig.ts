@@ -95,6 +95,7 @@ export const openLiveRig = async () => {
       ...{ ...rig, live, state, online, sockets, sent, heard, kill, readingsFor, tickUntil },
       /** The live link gets no tick meanwhile, so that minutes of flight take no real time. */
       record: (...legs: Leg[]) => rig.feed(readingsFor(...legs)),
+      sentPositions: () => sent.filter(({ type }) => type === "pos"),
       untilConnection: (wanted: string) => tickUntil(() => state().connection === wanted),
       untilStatus: (crewUrl: string | null, wanted: string) =>
         tickUntil(async () => (await roomAt(crewUrl)).status === wanted),

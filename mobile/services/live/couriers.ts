@@ -1,6 +1,6 @@
-import { MAX_NAME_LENGTH } from "@crownline/core/protocol/limits";
+import { MAX_FUTURE_MS, MAX_NAME_LENGTH } from "@crownline/core/protocol/limits";
 import type { ServerMessageOf } from "@crownline/core/protocol/messages";
-import type { Share } from "@crownline/core/records/share";
+import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import type { Recorder } from "../recorder/types";
 import { type Connection, createConnection } from "./connection";
@@ -28,6 +28,10 @@ export const createCouriers = (needs: Needs) => {
   const removals = new Map<string, Removal>();
   let lastStamp = 0;
 
+  // One from too far ahead was refused, so it need not be outdone.
+  const stamp = (t: number) =>
+    (lastStamp = lastStamp - t > MAX_FUTURE_MS ? t : Math.max(t, lastStamp + 1));
+
   const reportOf = (share: Share | undefined): Report | null => {
     const farewell = share?.farewells[0];
     if (farewell) return { ...farewell, isLast: true };
@@ -45,7 +49,7 @@ export const createCouriers = (needs: Needs) => {
         startPublishing(line, {
           clock,
           writeKey,
-          stamp: (t) => (lastStamp = Math.max(t, lastStamp + 1)),
+          stamp,
           report() {
             const report = reportOf(ledger.get(writeKey));
             const { displayName, bandHeightM } = settings.getState();

@@ -1,4 +1,4 @@
-import type { Share } from "@crownline/core/records/share";
+import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import type { Recorder } from "../recorder/types";
 import { findFlight } from "../storage/flights";
@@ -14,8 +14,11 @@ type Needs = Pick<Foundation, "clock" | "database"> & {
 
 const isSending = (share: Share) => share.stage === "sending";
 
-/** Ends a flight's sharing when it stops, and takes it up again when it flies on. */
-export const followRecorder = async (needs: Needs): Promise<void> => {
+/**
+ * Ends a flight's sharing when it stops, and takes it up again when it flies on. Resolves to a
+ * function that names the flight in progress: the recorder's state still has it just after a stop.
+ */
+export const followRecorder = async (needs: Needs): Promise<() => string | undefined> => {
   const { clock, database, recorder, ledger, onChange } = needs;
 
   const resume = (flightId: string) => {
@@ -25,7 +28,7 @@ export const followRecorder = async (needs: Needs): Promise<void> => {
 
   // The app may have been killed between the recorder's write and the ledger's, either way round.
   const atStart = recorder.recording.getState();
-  const goesOn = atStart?.phase === "watching" ? undefined : atStart?.flightId;
+  let goesOn = atStart?.phase === "watching" ? undefined : atStart?.flightId;
   if (atStart) await ledger.loadKeptFor(atStart.flightId);
   if (goesOn) resume(goesOn);
   for (const share of ledger.all().filter(isSending)) {
@@ -40,13 +43,17 @@ export const followRecorder = async (needs: Needs): Promise<void> => {
   recorder.recording.subscribe((recording, before) => {
     if (!recording) return;
     latest = recording.latest;
-    if (before?.phase === "watching" && recording.phase !== "watching") resume(recording.flightId);
+    const isNew = before?.phase === "watching" || before?.flightId !== recording.flightId;
+    if (isNew && recording.phase !== "watching") resume((goesOn = recording.flightId));
   });
 
   recorder.subscribe((event) => {
     if (event.type !== "stopped") return;
+    if (goesOn === event.flightId) goesOn = undefined;
     const share = ledger.keptFor(event.flightId).find(isSending);
     if (share) void ledger.put(stopped(share, event, latest));
     onChange();
   });
+
+  return () => goesOn;
 };

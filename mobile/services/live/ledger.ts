@@ -1,5 +1,5 @@
-import type { Share } from "@crownline/core/records/share";
 import { SECOND_MS } from "@crownline/core/time";
+import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import { deleteShare, listSharesOf, listUnfinishedShares, saveShare } from "../storage/shares";
 

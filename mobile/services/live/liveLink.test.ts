@@ -15,8 +15,6 @@ let rig;
 beforeEach(async () => void (rig = await openLiveRig()));
 afterEach(() => rig.close());
 
-const positions = (phone) => phone.sent.filter(({ type }) => type === "pos");
-
 test("with sharing off, a whole flight opens no socket", async () => {
   const phone = await rig.openPhone();
   const { flightId } = await phone.takeOff(NOBODY);
@@ -85,7 +83,7 @@ test("turned off in flight, it says so without a position; turned on, the link l
   await phone.record({ kind: "fly", seconds: 60, toAltM: 450 });
   await phone.untilStatus(crewUrl, "ended");
   expect(phone.state()).toMatchObject({ connection: "off", crewUrl: null });
-  expect(positions(phone)).toHaveLength(1);
+  expect(phone.sentPositions()).toHaveLength(1);
 
   await phone.live.share(CREW_ONLY);
   await phone.untilStatus(crewUrl, "flying");
@@ -105,7 +103,7 @@ test("a crew that is shut out sees nothing of what the group still gets", async 
     return landed && phone.heard.some(({ of, t }) => of === "status" && t === landed.t);
   });
 
-  expect(positions(phone).length).toBeGreaterThan(1);
+  expect(phone.sentPositions().length).toBeGreaterThan(1);
   expect(await roomAt(crewUrl)).toMatchObject({ status: "ended", points: [expect.anything()] });
 });
 

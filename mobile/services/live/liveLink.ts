@@ -1,9 +1,9 @@
 import { normaliseGroupCode } from "@crownline/core/protocol/groupCode";
 import { roomIdOf } from "@crownline/core/protocol/keys";
-import type { Share } from "@crownline/core/records/share";
 import { bytesToHex } from "@noble/hashes/utils";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
+import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import { createQueue } from "../queue";
 import type { Recorder } from "../recorder/types";
@@ -98,12 +98,7 @@ export const openLiveLink = async (needs: Needs): Promise<LiveLink> => {
     );
   };
 
-  const recordingId = () => {
-    const recording = recorder.recording.getState();
-    return recording?.phase === "watching" ? undefined : recording?.flightId;
-  };
-
-  await followRecorder({ ...needs, ledger, onChange: tick });
+  const flightInProgress = await followRecorder({ ...needs, ledger, onChange: tick });
   tick();
 
   return {
@@ -113,11 +108,11 @@ export const openLiveLink = async (needs: Needs): Promise<LiveLink> => {
 
     share: ({ withCrew, groupCode }) =>
       enqueue(async () => {
-        const flightId = recordingId();
+        const flightId = flightInProgress();
         if (flightId === undefined) return;
         const sharing = { withCrew, groupCode: normaliseGroupCode(groupCode) };
         const share = await shareToChange(flightId);
-        if (recordingId() !== flightId || !(isShared(share) || isShared(sharing))) return;
+        if (flightInProgress() !== flightId || !(isShared(share) || isShared(sharing))) return;
         await ledger.put(withSharing(share, sharing, clock.now()));
         tick();
       }),

@@ -10,6 +10,8 @@ import type { Report } from "./reports";
 const SEND_SLACK_MS = SECOND_MS / 4;
 /** Without fixes there is nothing to acknowledge, so the status is repeated to test the line. */
 const REPEAT_STATUS_MS = 30 * SECOND_MS;
+/** A stalled line delivers them all at once, and the server takes only 10 messages a second. */
+const MAX_POINTS_UNDER_WAY = 6;
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
 
 type Needs = {
@@ -42,12 +44,14 @@ export const startPublishing = (line: Line, needs: Needs): Conversation => {
   let told: { audience?: string; pointAt?: number; status?: string } = {};
   let spokeAt = clock.now();
   let sentPointAt = -Infinity;
+  let pointsUnderWay = 0;
   let serverAheadMs = 0;
 
   const onServerClock = (t: number) => toIso(t + serverAheadMs);
 
   const settle = ({ of, t }: ServerMessageOf<"ack" | "error">) => {
     if (of && unanswered.get(of) === t) unanswered.delete(of);
+    if (of === "pos") pointsUnderWay--;
     line.confirm();
   };
 
@@ -67,11 +71,14 @@ export const startPublishing = (line: Line, needs: Needs): Conversation => {
       return line.send({ type: "join", roomId, writeKey, withCrew, groupCode, bandHeightM });
     }
 
-    const isPointDue = isLast || now - sentPointAt >= SEND_INTERVAL_MS - SEND_SLACK_MS;
-    if (point && point.t !== told.pointAt && isPointDue) {
+    const isPointDue =
+      now - sentPointAt >= SEND_INTERVAL_MS - SEND_SLACK_MS &&
+      pointsUnderWay < MAX_POINTS_UNDER_WAY;
+    if (point && point.t !== told.pointAt && (isLast || isPointDue)) {
       const t = onServerClock(point.t);
       told.pointAt = point.t;
       spokeAt = sentPointAt = now;
+      pointsUnderWay++;
       unanswered.set("pos", t);
       line.send({ type: "pos", roomId, pilotId, name, ...point, t });
     }

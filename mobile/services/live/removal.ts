@@ -1,7 +1,7 @@
 import { roomIdOf } from "@crownline/core/protocol/keys";
-import type { Share } from "@crownline/core/records/share";
 import { SECOND_MS } from "@crownline/core/time";
 import ky from "ky";
+import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import { createBackoff } from "./backoff";
 

@@ -1,5 +1,5 @@
 import type { FlightStatus } from "@crownline/core/protocol/fields";
-import type { Farewell } from "@crownline/core/records/share";
+import type { Farewell } from "../../types/share";
 import type { Recording } from "../recorder/types";
 import type { Sharing } from "./types";
 

@@ -1,4 +1,4 @@
-import type { Farewell, Share } from "@crownline/core/records/share";
+import type { Farewell, Share } from "../../types/share";
 import { toSharedPoint } from "./reports";
 import type { Sharing } from "./types";
 

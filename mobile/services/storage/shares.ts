@@ -1,6 +1,6 @@
 import { roomIdOf } from "@crownline/core/protocol/keys";
-import type { Farewell, Share } from "@crownline/core/records/share";
 import { and, desc, eq, lte, ne, notExists, or } from "drizzle-orm";
+import type { Farewell, Share } from "../../types/share";
 import type { Database } from "./database";
 import { flights } from "./tables/flights";
 import { shares } from "./tables/shares";

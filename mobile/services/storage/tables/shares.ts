@@ -1,5 +1,5 @@
-import type { Share } from "@crownline/core/records/share";
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import type { Share } from "../../../types/share";
 
 export const shares = sqliteTable("shares", {
   writeKey: text().primaryKey(),
