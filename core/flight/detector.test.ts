@@ -95,10 +95,13 @@ describe.each([
     ]);
   });
 
-  it("does not take a slow, steady drift aloft for a landing", () => {
-    const legs = [stand(200), fly(150, 700), move(600, 0.4), fly(150, 400), stand(200)];
-    expect(found(record(legs))).toEqual([200, 1100, 1]);
-  });
+  it.each([5, 20])(
+    "does not take a slow, steady drift aloft for a landing (accuracy %d m)",
+    (accuracyM) => {
+      const legs = [stand(200), fly(150, 700), move(600, 0.4), fly(150, 400), stand(200)];
+      expect(found(spoil(record(legs), 0, 1300, () => ({ accuracyM })))).toEqual([200, 1100, 1]);
+    },
+  );
 
   it("does not take a gap for stillness", () => {
     const hovering = record([stand(200), fly(150, 700), stand(300), fly(150, 400), stand(200)]);

@@ -1,6 +1,7 @@
 // What the last minutes of a track say about how it is moving.
 import { SECOND_MS } from "../time";
 import { distanceM } from "./geo";
+import { median } from "./series";
 import type { TrackPoint } from "./track";
 
 const TAKEOFF = { speedMs: 2, climbMs: 0.5, heldS: 20 };
@@ -102,12 +103,12 @@ const climbOver = (window: Window) => {
 /** Wind changes a balloon's speed with height. A car gets up to speed, and brakes, on the level. */
 const isDriving = (strides: readonly Stride[], now: TrackPoint) => {
   const lately = windowOf(strides, now, ROAD.reachedWithinS);
-  if (!lately || Math.abs(lately.whole.climbMs) > TAKEOFF.climbMs) return false;
+  if (!lately?.parts.some((stride) => stride.speedMs < ROAD.speedMs / 2)) return false;
   const fast = lately.parts.filter((stride) => stride.speedMs > ROAD.speedMs);
   return (
     fast.length >= FEWEST_STRIDES &&
-    fast.reduce((sum, stride) => sum + secondsOf(stride), 0) >= TAKEOFF.heldS &&
-    lately.parts.some((stride) => stride.speedMs < ROAD.speedMs / 2)
+    Math.abs(median(fast.map((stride) => stride.climbMs))) < TAKEOFF.climbMs &&
+    Math.abs(lately.whole.climbMs) < TAKEOFF.climbMs
   );
 };
 

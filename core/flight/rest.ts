@@ -13,6 +13,8 @@ const SLOWEST_LOGGER_MS = 60 * SECOND_MS;
 const WANDER_M = { across: 12, barometer: 4, gps: 10 };
 /** How far from the basket a phone is carried after landing. */
 const FIELD_M = 60;
+/** The share of its path that a track makes good. */
+const STRAIGHTNESS = { millingAbout: 0.5, drift: 0.85 };
 /** The faintest movement that dates a take-off or a landing. */
 const CREEP = { speedMs: DRIFT_MS, climbMs: 0.17, overMs: 30 * SECOND_MS };
 /** A balloon holds its course. Somebody walking up to the basket does not. */
@@ -69,8 +71,10 @@ const staysInOnePlace = (points: readonly TrackPoint[], now: TrackPoint) => {
     0,
   );
   const madeGoodM = distanceM(centres[0] ?? now, centres.at(-1) ?? now);
-  const millsAbout = madeGoodM < pathM / 2 && pathM < 2 * FIELD_M;
-  return millsAbout || pathM < WANDER_M.across * blurOf(now);
+  const millsAbout = madeGoodM < STRAIGHTNESS.millingAbout * pathM && pathM < 2 * FIELD_M;
+  const isStraight = madeGoodM > STRAIGHTNESS.drift * pathM;
+  // A poor signal wanders further, but not in a straight line.
+  return millsAbout || pathM < WANDER_M.across * (isStraight ? 1 : blurOf(now));
 };
 
 /** When the track first halted in the field where it now is. Null if it has not halted. */

@@ -29,6 +29,8 @@ it("reads rows, with an empty pressure as no reading", () => {
 it.each([
   ["a byte-order mark", `\uFEFF${FILE}`],
   ["Windows line ends", FILE.replaceAll("\n", "\r\n")],
+  ["mixed line ends", FILE.replace("\n", "\r\n")],
+  ["capitals in the header", FILE.replace("pressureHpa", "PRESSUREHPA")],
   ["blank lines", FILE.replaceAll("\n", "\n\n")],
   ["semicolons", FILE.replaceAll(",", ";")],
   ["spaces", FILE.replaceAll(",", " , ")],

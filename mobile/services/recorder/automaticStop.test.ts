@@ -9,6 +9,7 @@ import {
   simulate,
   spoil,
   stand,
+  steadyWind,
 } from "../../../test/fixtures/simulatedFlights";
 import { startRecorderRig } from "../../../test/stand-ins/recorderRig";
 
@@ -91,6 +92,14 @@ describe("the countdown", () => {
     expect(state()).toMatchObject({ phase: "landed", stopsAt: null });
     await recorder.stop();
     expect(roughly((await flight()).landingAt)).toBe(600);
+  });
+
+  it("follows a shallow flight at road speed", async () => {
+    const { feed, flight } = await startRecorderRig();
+    await feed(
+      simulate([stand(200), fly(200, 600), fly(200, 400), stand(200)], { winds: steadyWind(14) }),
+    );
+    expect(roughly((await flight()).stoppedAt)).toBe(780);
   });
 
   it("does not follow the drive to the launch field", async () => {
