@@ -1,4 +1,4 @@
-/** How one quantity is shown. Stored values are always metric: m, m/s, kg, m³, °C, hPa. */
+/** How one quantity is shown. Stored values are always metric: m, m/s, kg, m³, °C, hPa, mm. */
 export type Unit = {
   symbol: string;
   decimals: number;
@@ -25,6 +25,7 @@ const METRIC = {
   volume: unit("m³", 0),
   temperature: unit("°C", 0),
   pressure: unit("hPa", 0),
+  rain: unit("mm", 1),
 };
 
 export type Units = typeof METRIC;
@@ -38,6 +39,7 @@ const IMPERIAL: Units = {
   volume: unit("ft³", 0, FOOT_M ** 3),
   temperature: unit("°F", 0, 5 / 9, 32),
   pressure: unit("inHg", 2, 33.863886),
+  rain: unit("in", 2, 25.4),
 };
 
 const KNOTS = unit("kt", 0, 1852 / 3600);

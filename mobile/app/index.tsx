@@ -1,7 +1,9 @@
+import { UnsentLandingNotice } from "../components/flight/UnsentLandingNotice";
 import { HomeHeader } from "../components/home/HomeHeader";
 import { LastFlight } from "../components/home/LastFlight";
 import { RecordCard } from "../components/home/RecordCard";
 import { Shortcuts } from "../components/home/Shortcuts";
+import { WaitingFlight } from "../components/home/WaitingFlight";
 import { Screen } from "../components/ui/Screen";
 import { useSettleRestore } from "../hooks/useSettleRestore";
 
@@ -11,6 +13,8 @@ const Home = () => {
     <Screen>
       <HomeHeader />
       <RecordCard />
+      <UnsentLandingNotice />
+      <WaitingFlight />
       <Shortcuts />
       <LastFlight />
     </Screen>

@@ -1,4 +1,5 @@
 import { formatCount, formatValue } from "@crownline/core/display/figures";
+import { dotted } from "@crownline/core/logbook/wording";
 import type { Balloon } from "@crownline/core/records/balloon";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
@@ -36,7 +37,7 @@ export const BalloonCard = ({ balloon }: Props) => {
               {balloon.name}
             </Words>
             <Words kind="small" tone="muted">
-              {details.filter(Boolean).join(" · ")}
+              {dotted(...details)}
             </Words>
           </View>
           <Icon name="chevron-right" tone="muted" />

@@ -11,13 +11,23 @@ type Props = InputOptions & {
   label: string;
   value: string;
   rule: StringSchema<string>;
+  confirmLabel?: string;
   busy: boolean;
   onSave: (text: string) => unknown;
   onClose: () => void;
 };
 
 /** A sheet that edits one line of text. */
-export const TextPrompt = ({ title, value, rule, busy, onSave, onClose, ...input }: Props) => {
+export const TextPrompt = ({
+  title,
+  value,
+  rule,
+  confirmLabel = "Save",
+  busy,
+  onSave,
+  onClose,
+  ...input
+}: Props) => {
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(object({ text: rule })),
     defaultValues: { text: value },
@@ -28,7 +38,7 @@ export const TextPrompt = ({ title, value, rule, busy, onSave, onClose, ...input
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<ActionButton label="Save" busy={busy} onPress={save} />}
+      footer={<ActionButton label={confirmLabel} busy={busy} onPress={save} />}
     >
       <TextField
         control={control}
