@@ -4,10 +4,12 @@ import type { Clock } from "../clock";
 import type { Peer } from "../live/peer";
 import type { Log } from "../logging";
 import type { PointWrite, RoomStore, StatusWrite } from "../rooms/store";
+import { southToNorth } from "./nearest";
 import { addPoint, createPilot, setStatus, type Pilot } from "./pilot";
 import { createView, type View } from "./view";
 
 const TICK_MS = 100;
+const MEMBERS_A_TICK = 20;
 /** A pilot who has had no signal for long keeps their status, though nobody sees them. */
 const FORGET_AFTER_MS = 180 * MINUTE_MS;
 
@@ -21,7 +23,7 @@ type Group = {
 
 /** Every second up to 200 pilots, then in fewer, fuller messages. */
 const intervalFor = ({ members }: Group): number =>
-  Math.min(Math.max(SECOND_MS, members.size * 5), SEND_INTERVAL_MS);
+  Math.min(Math.max(SECOND_MS, (members.size / MEMBERS_A_TICK) * TICK_MS), SEND_INTERVAL_MS);
 
 type Needs = { store: Pick<RoomStore, "readGroup">; clock: Clock; log: Log };
 
@@ -56,15 +58,19 @@ export const openGroups = ({ store, clock, log }: Needs) => {
   const sendWhatIsDue = (group: Group) => {
     const interval = intervalFor(group);
     // Spreads a crowd that joined together over the interval, so that crews never wait for it.
-    let quota = Math.ceil((2 * group.members.size * TICK_MS) / interval);
+    const quota = Math.max(MEMBERS_A_TICK, Math.ceil((group.members.size * TICK_MS) / interval));
     const now = performance.now();
-    for (const member of group.members) {
-      if (member.dueAt > now) continue;
-      if (quota-- === 0) return;
-      const own = pilotIn(group, member.roomId);
-      const message = member.view(own, group.pilots.values(), clock.now());
+    const due = [...group.members].filter(({ dueAt }) => dueAt <= now).slice(0, quota);
+    if (due.length === 0) return;
+
+    for (const { roomId } of due) pilotIn(group, roomId);
+    const sorted = southToNorth(group.pilots.values());
+    for (const member of due) {
+      const message = member.view(pilotIn(group, member.roomId), sorted, clock.now());
       if (message) member.peer.send(message);
       member.dueAt = performance.now() + interval;
+      // To the back of the queue, so that nobody is passed over for good.
+      if (group.members.delete(member)) group.members.add(member);
     }
   };
 

@@ -2,13 +2,17 @@ import { RADIANS } from "@crownline/core/flight/geo";
 import type { FlightStatus } from "@crownline/core/protocol/fields";
 import { pilotIdOf } from "@crownline/core/protocol/keys";
 import { GONE_AFTER_MS } from "@crownline/core/protocol/limits";
-import type { LivePosition } from "@crownline/core/protocol/messages";
-import { toIso } from "@crownline/core/time";
+import { toLivePoint } from "../rooms/livePoint";
 import type { PointWrite, StatusWrite, StoredPoint } from "../rooms/store";
 import { thinTrail } from "../rooms/trail";
 
 /** Left unthinned, so that those who have the pilot in view miss none between two messages. */
 const RECENT_POINTS = 12;
+/** Gives steps of 6 mm, in integers small enough for V8 to keep inside the object. */
+const SPHERE_RADIUS = 1e9;
+
+/** A point with its fields already as JSON, since many pilots will be sent it. */
+export type TrailPoint = { t: number; json: string };
 
 /** What a group knows of one of its pilots. */
 export type Pilot = {
@@ -17,14 +21,12 @@ export type Pilot = {
   status: FlightStatus;
   statusT: number;
   /** Oldest first. */
-  trail: StoredPoint[];
+  trail: TrailPoint[];
   newestT: number;
-  /** The newest point on the unit sphere, where distances compare without trigonometry. */
+  /** The newest point on a sphere, where distances compare without trigonometry. */
   x: number;
   y: number;
   z: number;
-  /** The newest point as JSON, once someone has needed it. */
-  newestText: string | null;
 };
 
 export const createPilot = (roomId: string): Pilot => ({
@@ -37,49 +39,42 @@ export const createPilot = (roomId: string): Pilot => ({
   x: 0,
   y: 0,
   z: 0,
-  newestText: null,
 });
 
-export const addPoint = (pilot: Pilot, { name, t, lat, lon, altM, vSpeedMs }: PointWrite): void => {
-  const before = pilot.trail.findLastIndex((point) => point.t <= t);
-  if (pilot.trail[before]?.t === t) return;
-  pilot.trail.splice(before + 1, 0, { t, lat, lon, altM, vSpeedMs });
-  if (t > pilot.newestT) {
-    pilot.name = name;
-    pilot.newestT = t;
-    pilot.newestText = null;
-    pilot.x = Math.cos(lat * RADIANS) * Math.cos(lon * RADIANS);
-    pilot.y = Math.cos(lat * RADIANS) * Math.sin(lon * RADIANS);
-    pilot.z = Math.sin(lat * RADIANS);
+const round = (value: number, steps: number): number => Math.round(value * steps) / steps;
+
+/** Without digits finer than 10 cm: phones pay for each. */
+const toTrailPoint = ({ t, lat, lon, altM, vSpeedMs }: StoredPoint): TrailPoint => {
+  const place = { lat: round(lat, 1e6), lon: round(lon, 1e6), altM: round(altM, 10) };
+  const point = toLivePoint({ t, ...place, vSpeedMs: vSpeedMs && round(vSpeedMs, 100) });
+  return { t, json: JSON.stringify(point) };
+};
+
+export const addPoint = (pilot: Pilot, point: PointWrite): void => {
+  const before = pilot.trail.findLastIndex(({ t }) => t <= point.t);
+  if (pilot.trail[before]?.t === point.t) return;
+  pilot.trail.splice(before + 1, 0, toTrailPoint(point));
+  if (point.t > pilot.newestT) {
+    const [lat, lon] = [point.lat * RADIANS, point.lon * RADIANS];
+    pilot.name = point.name;
+    pilot.newestT = point.t;
+    pilot.x = (SPHERE_RADIUS * Math.cos(lat) * Math.cos(lon)) | 0;
+    pilot.y = (SPHERE_RADIUS * Math.cos(lat) * Math.sin(lon)) | 0;
+    pilot.z = (SPHERE_RADIUS * Math.sin(lat)) | 0;
   }
-  const recent = pilot.trail.splice(-RECENT_POINTS);
-  const older = pilot.trail.filter((point) => point.t >= pilot.newestT - GONE_AFTER_MS);
-  pilot.trail = thinTrail(older).concat(recent);
+  const older = pilot.trail.slice(0, -RECENT_POINTS);
+  const kept = thinTrail(older.filter(({ t }) => t >= pilot.newestT - GONE_AFTER_MS));
+  pilot.trail.splice(0, older.length, ...kept);
 };
 
 export const setStatus = (pilot: Pilot, { t, status }: StatusWrite): void => {
   if (t < pilot.statusT) return;
   pilot.status = status;
   pilot.statusT = t;
-  pilot.newestText = null;
 };
 
-const round = (value: number, steps: number): number => Math.round(value * steps) / steps;
-
-/** A point of the pilot's trail as JSON, without digits finer than 10 cm: phones pay for each. */
-export const positionText = (pilot: Pilot, point: StoredPoint): string => {
-  const isNewest = point.t === pilot.newestT;
-  if (isNewest && pilot.newestText) return pilot.newestText;
-  const text = JSON.stringify({
-    pilotId: pilot.pilotId,
-    name: pilot.name,
-    status: pilot.status,
-    t: toIso(point.t),
-    lat: round(point.lat, 1e6),
-    lon: round(point.lon, 1e6),
-    altM: round(point.altM, 10),
-    vSpeedMs: point.vSpeedMs === null ? undefined : round(point.vSpeedMs, 100),
-  } satisfies LivePosition);
-  if (isNewest) pilot.newestText = text;
-  return text;
+/** Points of the pilot's trail as `LivePosition`s in JSON, with commas between. */
+export const positionsJson = ({ pilotId, name, status }: Pilot, points: TrailPoint[]): string => {
+  const who = JSON.stringify({ pilotId, name, status }).slice(0, -1);
+  return points.map(({ json }) => `${who},${json.slice(1)}`).join();
 };

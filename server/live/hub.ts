@@ -1,4 +1,5 @@
-import { toIso } from "@crownline/core/time";
+import { MINUTE_MS, toIso } from "@crownline/core/time";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Clock } from "../clock";
 import { openGroups } from "../groups/groups";
 import type { Log } from "../logging";
@@ -23,13 +24,18 @@ export const createHub = ({ store, clock, log }: { store: RoomStore; clock: Cloc
     onChange: (roomId, count) => pilots.tell(roomId, () => ({ type: "watchers", count })),
   });
 
+  // A point committed just before a removal can get here just after it.
+  const justRemoved = new Set<string>();
+
   const passOn = (news: News) => {
     if (news.kind === "watchers" || news.kind === "recount") {
       watchers.hear(news);
     } else if (news.kind === "removed") {
       crews.tell(news.roomId, () => ({ type: "removed" }));
       groups.forget(news.roomId);
-    } else {
+      justRemoved.add(news.roomId);
+      void sleep(MINUTE_MS, null, { ref: false }).then(() => justRemoved.delete(news.roomId));
+    } else if (!justRemoved.has(news.roomId)) {
       crews.tell(news.roomId, (pilotId) => crewMessage(news, pilotId, clock.now()));
       if (news.kind !== "join") groups.apply(news);
     }

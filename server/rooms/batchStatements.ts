@@ -91,12 +91,14 @@ const POINTS = `
   ${VERDICT}`;
 
 const STATUSES = `
-  with incoming as (
-    ${incoming(`"roomId" uuid, "forCrew" boolean, t bigint, status text, "statusAt" bigint`)}
-  ),
+  with incoming as (${incoming(`
+    "roomId" uuid, "groupId" uuid, "forCrew" boolean, t bigint, status text, "statusAt" bigint`)}),
   open as (
-    insert into rooms (id, written_at) select distinct "roomId", $3::bigint from incoming order by 1
-    on conflict (id) do update set written_at = excluded.written_at where not rooms.removed
+    insert into rooms (id, written_at, group_id)
+    select distinct on ("roomId") "roomId", $3::bigint, "groupId"
+    from incoming order by "roomId", t desc
+    on conflict (id) do update set written_at = excluded.written_at, group_id = excluded.group_id
+    where not rooms.removed
     returning id
   ),
   standing as (

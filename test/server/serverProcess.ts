@@ -5,10 +5,10 @@ import { LOCAL_ENV } from "./localEnv";
 
 const ROOT = join(__dirname, "../..");
 
-/** Builds the production server, and returns the file to run. */
-export const buildServer = (): string => {
+/** Builds the production server, and returns the arguments with which `npm start` runs it. */
+export const buildServer = (): string[] => {
   execFileSync("npm", ["run", "build", "--workspace", "server"], { cwd: ROOT });
-  return join(ROOT, "server/dist/main.js");
+  return ["--max-old-space-size=1024", join(ROOT, "server/dist/main.js")];
 };
 
 /** Runs a server in a process of its own, away from any .env file. */
