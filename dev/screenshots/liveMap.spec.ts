@@ -6,7 +6,7 @@ import { expect, LONG_NAME, shoot, test } from "./scene";
 const SHARING = { shareWithCrew: true, groupCode: DEMO_GROUP_CODE, displayName: "Morning Star" };
 const WHOLE_FLIGHT = { timeout: 120_000 };
 /** Slow enough that a state lasts while its pictures are taken. */
-const CRAWL = { speed: 0.2 };
+const CRAWL = { speed: 1 };
 
 test("pre-flight", async ({ openPilot }) => {
   const pilot = await openPilot({ path: "/balloons" });
