@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useRecording } from "../../hooks/useRecording";
 import { useUnits } from "../../hooks/useUnits";
-import { LocationNotice, preventsRecording } from "../preflight/LocationNotice";
+import { canRecord, LocationNotice } from "../preflight/LocationNotice";
 import { HeroButton } from "./HeroButton";
 
 const PHASES = { waiting: "Waiting for take-off", flying: "Flying", landed: "Landed" };
@@ -35,10 +35,10 @@ export const RecordCard = () => {
         icon="record-circle-outline"
         title="Start recording"
         detail="Take-off is found for you"
-        disabled={preventsRecording(access)}
+        disabled={!canRecord(access)}
         onPress={() => router.navigate("/preflight")}
       />
-      {preventsRecording(access) && <LocationNotice access={access} />}
+      {!canRecord(access) && <LocationNotice />}
     </>
   );
 };

@@ -1,10 +1,10 @@
 import { MAX_NAME_LENGTH } from "@crownline/core/protocol/limits";
 import { useState } from "react";
-import { useChangeGroupCode } from "../../hooks/useChangeGroupCode";
 import { useChangeSettings } from "../../hooks/useChangeSettings";
 import { useSettings } from "../../hooks/useSettings";
-import { groupCodeRule, textUpTo } from "../../utils/fieldRules";
+import { textUpTo } from "../../utils/fieldRules";
 import { TextPrompt } from "../form/TextPrompt";
+import { GroupCodePrompt } from "../live/GroupCodePrompt";
 import { Card } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { ServerSetting } from "./ServerSetting";
@@ -12,7 +12,6 @@ import { ServerSetting } from "./ServerSetting";
 export const SharingSettings = () => {
   const { displayName, groupCode } = useSettings();
   const renaming = useChangeSettings();
-  const regrouping = useChangeGroupCode();
   const [editing, setEditing] = useState<"name" | "group" | null>(null);
   const close = () => setEditing(null);
   return (
@@ -43,20 +42,7 @@ export const SharingSettings = () => {
           onClose={close}
         />
       )}
-      {editing === "group" && (
-        <TextPrompt
-          title="Pilots nearby"
-          label="Group code"
-          hint="Anyone with the same code sees where you fly. Leave it empty to stay out of groups."
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={groupCode}
-          rule={groupCodeRule}
-          busy={regrouping.isPending}
-          onSave={(code) => regrouping.mutate(code, { onSuccess: close })}
-          onClose={close}
-        />
-      )}
+      {editing === "group" && <GroupCodePrompt code={groupCode} onClose={close} />}
     </Card>
   );
 };

@@ -1,6 +1,7 @@
 import { NO_FIGURE } from "@crownline/core/display/figures";
 import { StyleSheet, View } from "react-native";
 import type { Tone } from "../../theme/palette";
+import { FONT } from "../../theme/tokens";
 import { Words } from "./Words";
 
 type Props = { label: string; value: string; unit?: string; size?: number; tone?: Tone };
@@ -18,12 +19,7 @@ export const Figure = ({ label, value, unit, size = 26, tone = "primary" }: Prop
         style={{ fontSize: size }}
       >
         {value}
-        <Words
-          kind="strong"
-          tone="muted"
-          maxFontSizeMultiplier={1.25}
-          style={[styles.unit, { lineHeight: size * 1.2 }]}
-        >
+        <Words kind="figure" tone="muted" style={styles.unit}>
           {suffix}
         </Words>
       </Words>
@@ -36,5 +32,5 @@ export const Figure = ({ label, value, unit, size = 26, tone = "primary" }: Prop
 
 const styles = StyleSheet.create({
   figure: { alignItems: "center" },
-  unit: { fontSize: 14 },
+  unit: { fontFamily: FONT.semiBold, fontSize: 14 },
 });

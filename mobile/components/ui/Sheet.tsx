@@ -10,14 +10,12 @@ import { Words } from "./Words";
 type Props = {
   title: string;
   onClose: () => void;
-  /** Stays below the title, at full width. */
-  band?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A panel at the foot of the screen, within reach of one thumb. Open for as long as it is mounted. */
-export const Sheet = ({ title, onClose, band, footer, children }: Props) => {
+export const Sheet = ({ title, onClose, footer, children }: Props) => {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -48,7 +46,7 @@ export const Sheet = ({ title, onClose, band, footer, children }: Props) => {
               </Words>
               <IconAction icon="close" label="Close" tone="muted" onPress={onClose} />
             </View>
-            {band}
+
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"

@@ -10,14 +10,33 @@ export type StepperRange = {
   format?: (value: number) => string;
 };
 
-type Props = StepperRange & { label: string; value: number; onChange: (value: number) => void };
+type Props = StepperRange & {
+  label: string;
+  detail?: string | undefined;
+  value: number;
+  onChange: (value: number) => void;
+};
 
 /** A count that gloves can change without a keyboard. */
-export const Stepper = ({ label, value, onChange, min, max, step = 1, format = String }: Props) => (
+export const Stepper = ({
+  label,
+  detail,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  format = String,
+}: Props) => (
   <View role="group" aria-label={label} style={styles.row}>
-    <Words kind="strong" style={styles.label}>
-      {label}
-    </Words>
+    <View style={styles.label}>
+      <Words kind="strong">{label}</Words>
+      {detail ? (
+        <Words kind="small" tone="muted">
+          {detail}
+        </Words>
+      ) : null}
+    </View>
     <IconAction
       icon="minus"
       ground="tint"
