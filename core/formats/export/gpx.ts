@@ -1,4 +1,5 @@
 import type { TrackSample } from "../../flight/track";
+import { flightTitle } from "../../logbook/wording";
 import type { Flight } from "../../records/flight";
 import { toIso } from "../../time";
 import { degrees, escapeXml, metres, XML_DECLARATION } from "./xmlWriting";
@@ -22,7 +23,7 @@ export const writeGpx = (
 ): string => `${XML_DECLARATION}
 <gpx version="1.1" creator="${OWN_GPX.creator}" xmlns="http://www.topografix.com/GPX/1/1">
 ${waypoint(points[0], site, OWN_GPX.site)}${waypoint(points.at(-1), landingPlace, OWN_GPX.landingPlace)}<trk>
-<name>${escapeXml(site || "Balloon flight")}</name>
+<name>${escapeXml(flightTitle({ site }))}</name>
 <desc>${escapeXml(summary)}</desc>
 <trkseg>
 ${points.map((point) => pointElement("trkpt", point)).join("")}</trkseg>

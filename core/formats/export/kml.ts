@@ -3,6 +3,7 @@ import type { Unit } from "../../display/units";
 import { BAND_COLOURS } from "../../flight/bands";
 import { type ColourRun, colourRuns } from "../../flight/colourRuns";
 import type { TrackSample } from "../../flight/track";
+import { flightTitle } from "../../logbook/wording";
 import type { Flight } from "../../records/flight";
 import { toIso } from "../../time";
 import { degrees, escapeXml, metres, XML_DECLARATION } from "./xmlWriting";
@@ -44,7 +45,7 @@ export const writeKml = (
 ): string => `${XML_DECLARATION}
 <kml xmlns="http://www.opengis.net/kml/2.2" xmlns:gx="http://www.google.com/kml/ext/2.2">
 <Document>
-<name>${escapeXml(flight.site || "Balloon flight")}</name>
+<name>${escapeXml(flightTitle(flight))}</name>
 <description>${escapeXml(escapeXml(summary))}</description>
 ${BAND_COLOURS.map(bandStyle).join("\n")}
 <Style id="marker"><LineStyle><color>00ffffff</color><width>0</width></LineStyle></Style>

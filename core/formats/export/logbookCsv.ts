@@ -2,6 +2,7 @@ import Papa from "papaparse";
 import { formatDuration } from "../../display/figures";
 import type { Unit, Units } from "../../display/units";
 import { loggedMs } from "../../logbook/totals";
+import { PILOT_FUNCTION_NAMES } from "../../logbook/wording";
 import type { Flight } from "../../records/flight";
 import { HOUR_MS } from "../../time";
 import { localTime } from "./localTime";
@@ -10,14 +11,6 @@ export type LoggedFlight = Omit<Flight, "outline"> & { takeoffAt: number; landin
 
 type Cell = string | number | null;
 type Column = [heading: string, cell: (flight: LoggedFlight, totalMs: number) => Cell];
-
-const FUNCTION_NAMES: Record<Flight["pilotFunction"], string> = {
-  inCommand: "In command",
-  dual: "Dual",
-  solo: "Solo",
-  instructor: "Instructor",
-  examiner: "Examiner",
-};
 
 const BYTE_ORDER_MARK = "\uFEFF";
 // Papa's own pattern misses a formula that holds a line break.
@@ -47,7 +40,7 @@ const columnsFor = (units: Units): Column[] => [
   ["Duration (h)", (flight) => round(loggedMs(flight) / HOUR_MS, 2)],
   ["Running total (h:mm)", (_flight, totalMs) => formatDuration(totalMs)],
   ["Landings", ({ landings }) => landings],
-  ["Pilot function", ({ pilotFunction }) => FUNCTION_NAMES[pilotFunction]],
+  ["Pilot function", ({ pilotFunction }) => PILOT_FUNCTION_NAMES[pilotFunction]],
   ["Day or night", ({ night }) => (night ? "Night" : "Day")],
   ["Free or tethered", ({ tethered }) => (tethered ? "Tethered" : "Free")],
   ["Passengers", ({ passengers }) => passengers],

@@ -1,4 +1,5 @@
 import { formatCount } from "@crownline/core/display/figures";
+import { dotted } from "@crownline/core/logbook/wording";
 import { useState } from "react";
 import type { CheckedBackup, RestoreOrder, SharingSettings } from "../../services/transfer/restore";
 import { formatDate, formatTime } from "../../utils/dates";
@@ -11,11 +12,11 @@ import { Words } from "../ui/Words";
 import { CountsTable } from "./CountsTable";
 
 const describeSharing = ({ shareWithCrew, groupCode, serverUrl }: SharingSettings) =>
-  [
+  dotted(
     `Crew link ${shareWithCrew ? "on" : "off"}`,
     groupCode ? `group ${groupCode}` : "no group",
     serverUrl ?? "standard server",
-  ].join(" · ");
+  );
 
 type Props = {
   backup: CheckedBackup;
