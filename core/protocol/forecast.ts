@@ -5,6 +5,9 @@ import { timeSchema } from "./fields";
 export const WIND_LEVELS = ["10m", "80m", "925hPa", "850hPa", "700hPa"] as const;
 export type WindLevel = (typeof WIND_LEVELS)[number];
 
+/** The other levels are surfaces of equal pressure, whose altitude changes with the weather. */
+export const HEIGHT_ABOVE_GROUND_M: Partial<Record<WindLevel, number>> = { "10m": 10, "80m": 80 };
+
 /** The most places in one `GET /forecast/field`. */
 export const MAX_FIELD_PLACES = 20;
 

@@ -1,6 +1,7 @@
 // Made-up weather in the shape of Open-Meteo's replies: calm mornings, gusty afternoons, and
 // winds that veer with height as they do in the simulated flight.
 import { compassDegrees } from "@crownline/core/flight/geo";
+import { pressureAbove, temperatureAbove } from "@crownline/core/flight/lift";
 import type { Position } from "@crownline/core/flight/track";
 import { HOUR_MS, SECOND_MS } from "@crownline/core/time";
 
@@ -41,8 +42,8 @@ const weatherAt = (place: Position, t: number): Record<string, number> => {
     geopotential_height_850hPa: 1457 + raisedM,
     geopotential_height_700hPa: 3012 + raisedM,
     wind_gusts_10m: rounded((2.6 + 5 * thermals) * (1 + 0.2 * front + 0.25 * eddy)),
-    temperature_2m: rounded(14 + 5 * warmth - 0.0065 * groundAt(place)),
-    pressure_msl: rounded(qnhHpa),
+    temperature_2m: rounded(temperatureAbove(14 + 5 * warmth, groundAt(place))),
+    surface_pressure: rounded(pressureAbove(qnhHpa, groundAt(place))),
     precipitation: rounded(rainMm),
     visibility: Math.round((24 + 10 * warmth) / (1 + 3 * rainMm)) * 1000,
   };

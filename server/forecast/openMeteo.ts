@@ -2,6 +2,7 @@ import type { Position } from "@crownline/core/flight/track";
 import {
   type Forecast,
   forecastSchema,
+  HEIGHT_ABOVE_GROUND_M,
   WIND_LEVELS,
   type WindLevel,
 } from "@crownline/core/protocol/forecast";
@@ -13,8 +14,6 @@ const TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Counted from the hour that has begun, so that 48 are still ahead after an hour in the cache. */
 const FORECAST_HOURS = 52;
-
-const HEIGHT_ABOVE_GROUND_M: Partial<Record<WindLevel, number>> = { "10m": 10, "80m": 80 };
 
 const VARIABLES = [
   ...WIND_LEVELS.flatMap((level) => [

@@ -23,6 +23,14 @@ export const startOpenMeteoStandIn = async (clock: Clock = Date) => {
     calls,
     placesAsked: () => calls.flatMap((query) => query.get("latitude")?.split(",")).length,
     answerWith: (next = answerSoundly) => void (answer = next),
+    /** Resolves, once the next call has come, to a function that lets it be answered. */
+    holdNextCall: () =>
+      new Promise<() => void>((held) => {
+        answer = (response, soundReply) => {
+          answer = answerSoundly;
+          held(() => response.end(soundReply));
+        };
+      }),
     close: () => server.close().closeAllConnections(),
   };
 };

@@ -1,6 +1,7 @@
 import { formatNumber, formatQuantity, NO_FIGURE } from "@crownline/core/display/figures";
 import type { Unit, Units } from "@crownline/core/display/units";
 import type { LoadFigures } from "@crownline/core/records/load";
+import type { Reckoning } from "./reckon";
 
 const CONVERSION_NOISE = 1e-6;
 
@@ -29,4 +30,15 @@ export const verdictOn = (load: LoadFigures, units: Units): Verdict => {
   if (spare < 0) return { kind: "danger", title: `Too heavy by ${amount}`, detail };
   if (spare === 0) return { kind: "warning", title: "At the limit, nothing to spare", detail };
   return { kind: "good", title: `${amount} to spare`, detail };
+};
+
+export const verdictOnDraft = (reckoning: Reckoning, units: Units, airIsOld: boolean): Verdict => {
+  if (!reckoning.load) {
+    const { label, message, empty } = reckoning.gap;
+    return { kind: "info", title: `${empty ? "Next" : "Check"}: ${label}`, detail: message };
+  }
+  const verdict = verdictOn(reckoning.load, units);
+  return airIsOld && verdict.kind === "good"
+    ? { ...verdict, kind: "warning", detail: "Check the temperature and pressure first" }
+    : verdict;
 };

@@ -2,7 +2,7 @@ import type { Position } from "@crownline/core/flight/track";
 import { fieldReplySchema, type Forecast, forecastSchema } from "@crownline/core/protocol/forecast";
 import { SECOND_MS } from "@crownline/core/time";
 import { cellAt } from "@crownline/core/weather/grid";
-import ky from "ky";
+import ky, { HTTPError } from "ky";
 
 export type ForecastSource = {
   /** Resolves to at least one forecast, but may leave some of the places out. */
@@ -26,3 +26,6 @@ export const serverForecasts: ForecastSource = {
       : fieldReplySchema.parse(await get("/forecast/field")).forecasts;
   },
 };
+
+export const isQuotaRefusal = (error: unknown): boolean =>
+  error instanceof HTTPError && error.response.status === 429;

@@ -1,0 +1,1 @@
+export { WeatherMap as default } from "../../components/weather/WeatherMap";

@@ -1,0 +1,62 @@
+import { formatQuantity } from "@crownline/core/display/figures";
+import { STANDARD_QNH_HPA } from "@crownline/core/flight/lift";
+import type { LoadDraft } from "@crownline/core/records/load";
+import { type Control, useController } from "react-hook-form";
+import { useUnits } from "../../hooks/useUnits";
+import { NumberField } from "../form/NumberField";
+import { Columns } from "../ui/Columns";
+import { Segments } from "../ui/Segments";
+import { FIELD_LABELS } from "./reckon";
+
+const PRESSURE_KINDS = [
+  { value: "qnh", label: "QNH", detail: "Sea level, as forecast" },
+  { value: "field", label: "Field pressure", detail: "QFE, measured there" },
+] as const;
+
+type Props = { control: Control<LoadDraft> };
+
+export const AirFields = ({ control }: Props) => {
+  const { altitude, temperature, pressure } = useUnits();
+  const {
+    field: { value: kind, onChange: chooseKind },
+  } = useController({ control, name: "pressureKind" });
+  const name = kind === "qnh" ? "qnhHpa" : "fieldPressureHpa";
+  return (
+    <>
+      <Columns>
+        <NumberField
+          control={control}
+          name="elevationM"
+          label={FIELD_LABELS.elevationM}
+          unit={altitude}
+          signed
+        />
+        <NumberField
+          control={control}
+          name="ambientTempC"
+          label={FIELD_LABELS.ambientTempC}
+          unit={temperature}
+          signed
+        />
+      </Columns>
+      <Segments
+        label="Kind of pressure"
+        options={PRESSURE_KINDS}
+        value={kind}
+        onChange={chooseKind}
+      />
+      <NumberField
+        key={name}
+        control={control}
+        name={name}
+        label={FIELD_LABELS[name]}
+        unit={pressure}
+        hint={
+          kind === "qnh"
+            ? `If empty, the standard ${formatQuantity(STANDARD_QNH_HPA, pressure)} is used.`
+            : "Not the QNH, which would overstate the lift."
+        }
+      />
+    </>
+  );
+};

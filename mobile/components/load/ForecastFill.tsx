@@ -1,0 +1,68 @@
+import { formatAge, formatQuantity } from "@crownline/core/display/figures";
+import type { LoadDraft } from "@crownline/core/records/load";
+import { MINUTE_MS } from "@crownline/core/time";
+import { type UseFormReturn, useWatch } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+import { useForecastAir } from "../../hooks/useForecastAir";
+import { useNow } from "../../hooks/useNow";
+import { useUnits } from "../../hooks/useUnits";
+import type { Launch } from "../../services/forecast/forecastAir";
+import { formatDay, formatTime } from "../../utils/dates";
+import { FieldNote } from "../form/FieldNote";
+import { ActionButton } from "../ui/ActionButton";
+
+type Props = { form: UseFormReturn<LoadDraft>; launch: Launch | undefined; onFilled: () => void };
+
+export const ForecastFill = ({
+  form: { control, setValue, setError, trigger },
+  launch,
+  onFilled,
+}: Props) => {
+  const { altitude } = useUnits();
+  const now = useNow(MINUTE_MS);
+  const { data: air, variables: fieldM, isPending, mutate } = useForecastAir(launch);
+  const [elevationM, tempC, qnhHpa] = useWatch({
+    control,
+    name: ["elevationM", "ambientTempC", "qnhHpa"],
+  });
+
+  const fill = async () => {
+    if (elevationM === null) {
+      return setError("elevationM", { message: "Enter this first" }, { shouldFocus: true });
+    }
+    if (!(await trigger("elevationM", { shouldFocus: true }))) return;
+    Keyboard.dismiss();
+    mutate(elevationM, {
+      onSuccess: (found) => {
+        setValue("pressureKind", "qnh");
+        setValue("qnhHpa", found.qnhHpa, { shouldValidate: true });
+        setValue("ambientTempC", found.tempC, { shouldValidate: true });
+        onFilled();
+      },
+    });
+  };
+
+  const describe = () => {
+    if (air?.tempC === tempC && air.qnhHpa === qnhHpa && fieldM === elevationM) {
+      const moved = `${formatQuantity(air.forecastM, altitude)} to your field at ${formatQuantity(fieldM, altitude)}`;
+      return `For ${formatTime(air.t)}, fetched ${formatAge(now - air.fetchedAt)} ago. Corrected from the forecast's ground at ${moved}.`;
+    }
+    return launch
+      ? `For the place chosen in Weather, ${formatDay(launch.t)} at ${formatTime(launch.t)}`
+      : "Temperature and QNH for here and now";
+  };
+
+  return (
+    <View>
+      <ActionButton
+        label="Fill in from the forecast"
+        icon="weather-partly-cloudy"
+        look="tint"
+        compact
+        busy={isPending}
+        onPress={fill}
+      />
+      <FieldNote hint={describe()} />
+    </View>
+  );
+};

@@ -1,0 +1,177 @@
+import { formatAge } from "@crownline/core/display/figures";
+import type { Balloon } from "@crownline/core/records/balloon";
+import type { LoadDraft } from "@crownline/core/records/load";
+import { HOUR_MS, MINUTE_MS } from "@crownline/core/time";
+import { yupResolver } from "@hookform/resolvers/yup";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useNow } from "../../hooks/useNow";
+import { useSaveLoadDraft } from "../../hooks/useSaveLoadDraft";
+import { useUnits } from "../../hooks/useUnits";
+import type { Launch } from "../../services/forecast/forecastAir";
+import { usePalette } from "../../theme/palette";
+import { COLUMN, GUTTER, SHADOW } from "../../theme/tokens";
+import { askToConfirm } from "../../utils/confirm";
+import { SelectField } from "../form/SelectField";
+import { ActionButton } from "../ui/ActionButton";
+import { Card } from "../ui/Card";
+import { IconAction } from "../ui/IconAction";
+import { Notice } from "../ui/Notice";
+import { Screen } from "../ui/Screen";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Words } from "../ui/Words";
+import { AirFields } from "./AirFields";
+import { CeilingFields } from "./CeilingFields";
+import { ForecastFill } from "./ForecastFill";
+import { LoadResult } from "./LoadResult";
+import { loadRules } from "./loadRules";
+import { verdictOnDraft } from "./loadWords";
+import { LoadWorking } from "./LoadWorking";
+import { FIELD_LABELS, freshDraft, reckon } from "./reckon";
+import { SaveLoadSheet } from "./SaveLoadSheet";
+import { WeightFields } from "./WeightFields";
+
+/** The draft outlives the weather that it was made in, and old air must not give a green margin. */
+const AIR_HOLDS_FOR_MS = 3 * HOUR_MS;
+
+const AIR_FIELDS = ["ambientTempC", "qnhHpa", "fieldPressureHpa"];
+const CROSS_CHECKED = [
+  "elevationM",
+  "ambientTempC",
+  "fieldPressureHpa",
+  "ceilingM",
+  "tempAloftC",
+] as const;
+
+const START_AGAIN = {
+  title: "Start again?",
+  message: "This empties the calculator. Loads saved to flights are kept.",
+  confirmLabel: "Empty it",
+  destructive: true,
+};
+
+type Props = { balloons: readonly Balloon[]; saved: LoadDraft | null; launch: Launch | undefined };
+
+export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
+  const palette = usePalette();
+  const units = useUnits();
+  const now = useNow(MINUTE_MS);
+  const { mutate: keepDraft } = useSaveLoadDraft();
+  const [choosingFlight, setChoosingFlight] = useState(false);
+
+  const rules = useMemo(() => loadRules(units, balloons), [units, balloons]);
+  const form = useForm<LoadDraft>({
+    resolver: yupResolver(rules.whole),
+    defaultValues: saved ?? freshDraft(balloons),
+    mode: "onTouched",
+  });
+  const { control, subscribe, setValue, getValues, getFieldState, trigger, reset, handleSubmit } =
+    form;
+  const draft = useWatch({ control }) as LoadDraft;
+  const airAgeMs = now - (draft.airCheckedAt ?? now);
+  const airIsOld = airAgeMs > AIR_HOLDS_FOR_MS;
+  const confirmAir = () => setValue("airCheckedAt", now);
+
+  const afterChange = useEffectEvent((changed = "") => {
+    // A new temperature does not vouch for an old pressure, or the reverse.
+    if (AIR_FIELDS.includes(changed) && !airIsOld) return confirmAir();
+    keepDraft(getValues());
+    const seen = CROSS_CHECKED.filter(
+      (name) => getFieldState(name).isTouched || getFieldState(name).invalid,
+    );
+    if (seen.length > 0) void trigger(seen);
+  });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ name }) => afterChange(name) }),
+    [subscribe],
+  );
+
+  const reckoning = reckon(draft, rules, balloons);
+  const { load } = reckoning;
+
+  return (
+    <Screen
+      title="Load calculator"
+      actions={
+        <IconAction
+          icon="restart"
+          label="Start again"
+          tone="onSky"
+          onPress={async () => (await askToConfirm(START_AGAIN)) && reset(freshDraft(balloons))}
+        />
+      }
+      band={
+        <View style={[styles.band, { backgroundColor: palette.card }]}>
+          <View role="region" aria-label="Result" style={styles.result}>
+            <LoadResult
+              liftKg={reckoning.liftKg}
+              load={load}
+              verdict={verdictOnDraft(reckoning, units, airIsOld)}
+            />
+            <Words kind="fine" tone="muted" centred maxFontSizeMultiplier={1.25}>
+              An estimate. The flight manual governs.
+            </Words>
+          </View>
+        </View>
+      }
+    >
+      <Card>
+        {airIsOld && (
+          <Notice
+            kind="warning"
+            title={`This load was started ${formatAge(airAgeMs)} ago`}
+            detail="Check the temperature and pressure, or fill them in from the forecast."
+          >
+            <ActionButton label="I have checked both" look="raised" compact onPress={confirmAir} />
+          </Notice>
+        )}
+        <SelectField
+          control={control}
+          name="balloonId"
+          label={FIELD_LABELS.balloonId}
+          options={balloons.map(({ id, name, registration }) => ({
+            value: id,
+            label: name,
+            detail: registration,
+          }))}
+        />
+        <AirFields control={control} />
+        <ForecastFill form={form} launch={launch} onFilled={confirmAir} />
+      </Card>
+      <SectionTitle>On board</SectionTitle>
+      <Card>
+        <WeightFields control={control} />
+      </Card>
+      <SectionTitle>Planned ceiling</SectionTitle>
+      <Card>
+        <CeilingFields control={control} />
+      </Card>
+      {load && (
+        <>
+          <SectionTitle>The working</SectionTitle>
+          <Card>
+            <LoadWorking load={load} />
+          </Card>
+        </>
+      )}
+      <ActionButton
+        label="Save to a flight"
+        icon="book-plus-outline"
+        look="raised"
+        onPress={handleSubmit(() => {
+          Keyboard.dismiss();
+          setChoosingFlight(true);
+        })}
+      />
+      {choosingFlight && load && (
+        <SaveLoadSheet load={load} onClose={() => setChoosingFlight(false)} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  band: { ...SHADOW, zIndex: 1 },
+  result: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 4, gap: 3 },
+});

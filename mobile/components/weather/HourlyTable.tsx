@@ -1,0 +1,72 @@
+import type { Forecast, ForecastHour } from "@crownline/core/protocol/forecast";
+import { HOUR_MS } from "@crownline/core/time";
+import { HOURS_AHEAD, type SunEvent, sunEventsBetween } from "@crownline/core/weather/hours";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GUTTER } from "../../theme/tokens";
+import { formatDay } from "../../utils/dates";
+import { Words } from "../ui/Words";
+import { ColumnHeads, HourRow } from "./HourRow";
+import { SunRow } from "./SunRow";
+import type { Column } from "./tableColumns";
+
+type Entry = { t: number; hour: ForecastHour; day: string | null; sun: SunEvent[] };
+
+const entriesOf = (forecast: Forecast, from: number): Entry[] => {
+  const to = from + HOURS_AHEAD * HOUR_MS;
+  const sun = sunEventsBetween(from, to, forecast);
+  return forecast.hourly
+    .map((hour) => ({ t: Date.parse(hour.t), hour }))
+    .filter(({ t }) => t >= from && t <= to)
+    .map(({ t, hour }, index) => ({
+      t,
+      hour,
+      day: index === 0 || formatDay(t) !== formatDay(t - HOUR_MS) ? formatDay(t) : null,
+      sun: sun.filter((event) => event.t >= t && event.t < t + HOUR_MS),
+    }));
+};
+
+type Props = {
+  forecast: Forecast;
+  columns: Column[];
+  from: number;
+  t: number;
+  onChoose: (t: number) => void;
+};
+
+/** Fills its parent, and opens at the chosen hour. */
+export const HourlyTable = ({ forecast, columns, from, t, onChoose }: Props) => {
+  const entries = useMemo(() => entriesOf(forecast, from), [forecast, from]);
+  const [firstShown] = useState(() => Math.max(0, entries.findIndex((entry) => entry.t === t) - 1));
+  return (
+    <View role="radiogroup" aria-label="Hours" style={styles.table}>
+      <ColumnHeads columns={columns} />
+      <FlashList
+        data={entries}
+        keyExtractor={({ hour }) => hour.t}
+        initialScrollIndex={firstShown}
+        contentContainerStyle={styles.rows}
+        renderItem={({ item }) => (
+          <>
+            {item.day !== null && (
+              <Words kind="label" tone="primary" style={styles.day}>
+                {item.day}
+              </Words>
+            )}
+            <HourRow hour={item.hour} columns={columns} chosen={item.t === t} onChoose={onChoose} />
+            {item.sun.map((event) => (
+              <SunRow key={event.kind} {...event} />
+            ))}
+          </>
+        )}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  table: { flex: 1 },
+  rows: { paddingHorizontal: GUTTER },
+  day: { paddingTop: 10, paddingBottom: 4 },
+});

@@ -1,0 +1,161 @@
+import type { Position } from "@crownline/core/flight/track";
+import { WIND_LEVELS, type WindLevel } from "@crownline/core/protocol/forecast";
+import { MINUTE_MS } from "@crownline/core/time";
+import { cellAt, fieldCells } from "@crownline/core/weather/grid";
+import { hourAt, startOfHour } from "@crownline/core/weather/hours";
+import { router } from "expo-router";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useForecast } from "../../hooks/useForecast";
+import { useNow } from "../../hooks/useNow";
+import { useSettled } from "../../hooks/useSettled";
+import { useUnits } from "../../hooks/useUnits";
+import { useWeatherCamera } from "../../hooks/useWeatherCamera";
+import { useWindField } from "../../hooks/useWindField";
+import { usePalette } from "../../theme/palette";
+import { COLUMN, GAP, RADIUS, SHADOW } from "../../theme/tokens";
+import type { MapViewport } from "../../types/map";
+import { formatDay, formatTime } from "../../utils/dates";
+import { launchParams } from "../../utils/launchParams";
+import { BaseMap } from "../map/BaseMap";
+import { Icon } from "../ui/Icon";
+import { IconAction } from "../ui/IconAction";
+import { Screen } from "../ui/Screen";
+import { Segments } from "../ui/Segments";
+import { Words } from "../ui/Words";
+import { CachedNotice } from "./CachedNotice";
+import { Crosshair } from "./Crosshair";
+import { NoForecast } from "./NoForecast";
+import { SpotSummary } from "./SpotSummary";
+import { StatusRow } from "./StatusRow";
+import { Provenance } from "./Provenance";
+import { TimeSlider } from "./TimeSlider";
+import { windMarkers } from "./windMarkers";
+import { nameLevel, placeLevel } from "./windWords";
+
+/** Places that are only passed on the way to another cost no quota. */
+const MAP_REST_MS = 500;
+
+export const WeatherMap = () => {
+  const palette = usePalette();
+  const units = useUnits();
+  const { bottom } = useSafeAreaInsets();
+  const now = useNow(MINUTE_MS / 2);
+  const { camera, locating, located, keepView, zoomInOn, goToPilot } = useWeatherCamera();
+
+  const [level, setLevel] = useState<WindLevel>("10m");
+  const [chosenTime, setChosenTime] = useState(0);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const from = startOfHour(now);
+  const t = Math.max(chosenTime, from);
+
+  const view = useSettled(viewport, MAP_REST_MS);
+  const cells = view && fieldCells(view.bounds);
+  const spotCell = view && cells && cellAt(view.centre);
+  const spot = useForecast(spotCell);
+  // On a weak signal the one small forecast comes first, and the arrows after it.
+  const field = useWindField(cells ?? [], !spot.busy && !spot.error);
+  const markers = useMemo(
+    () => windMarkers(field ?? [], { t, level, units }),
+    [field, t, level, units],
+  );
+  const hour = spot.forecast ? hourAt(spot.forecast, t) : undefined;
+
+  const openTable = (place: Position | null | undefined) =>
+    place && router.navigate({ pathname: "/weather/hourly", params: launchParams({ place, t }) });
+
+  const status = () => {
+    if (spot.forecast)
+      return <SpotSummary hour={hour} level={level} onOpenTable={() => openTable(spotCell)} />;
+    if (spotCell) return <NoForecast state={spot} />;
+    return (
+      <StatusRow
+        symbol={<Icon name="map-search-outline" />}
+        headline={
+          locating || !view
+            ? "Finding your position"
+            : located
+              ? "Zoom in for the winds"
+              : "Choose a place"
+        }
+        detail="Move or tap the map to reach your site."
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title="Weather"
+      actions={
+        <IconAction
+          icon="crosshairs-gps"
+          label="Go to my position"
+          tone="onSky"
+          onPress={goToPilot}
+        />
+      }
+      bare
+    >
+      <View style={[styles.fill, { backgroundColor: palette.blankMap }]}>
+        {camera && (
+          <BaseMap
+            style={styles.fill}
+            camera={camera}
+            markers={markers}
+            onViewportChange={setViewport}
+            onPan={keepView}
+            onPress={(place) =>
+              viewport &&
+              (fieldCells(viewport.bounds) ? openTable(place) : zoomInOn(place, viewport.zoom))
+            }
+            onMarkerPress={(id) => openTable(markers.find((marker) => marker.id === id)?.position)}
+          />
+        )}
+        {spotCell && <Crosshair />}
+        <View style={styles.overMap}>
+          <View style={[styles.time, { backgroundColor: palette.card }]}>
+            <Words kind="strong">{t === from ? "Now" : formatDay(t)}</Words>
+            <Words kind="figure" tone="primary">
+              {formatTime(t)}
+            </Words>
+          </View>
+          {spotCell && <CachedNotice state={spot} cell={spotCell} now={now} style={SHADOW} />}
+        </View>
+      </View>
+      <View style={[SHADOW, { backgroundColor: palette.card, paddingBottom: bottom + 8 }]}>
+        <View style={styles.panel}>
+          {status()}
+          <Segments
+            label="Level"
+            options={WIND_LEVELS.map((value) => ({
+              value,
+              label: nameLevel(value, units),
+              detail: placeLevel(value, hour, units),
+            }))}
+            value={level}
+            onChange={setLevel}
+          />
+          <TimeSlider from={from} t={t} place={view?.centre ?? null} onChange={setChosenTime} />
+          <Provenance forecast={spot.forecast} now={now} />
+        </View>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overMap: { ...COLUMN, position: "absolute", top: 0, padding: 8, gap: 8, pointerEvents: "none" },
+  time: {
+    ...SHADOW,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "baseline",
+    gap: 8,
+    paddingHorizontal: GAP,
+    paddingVertical: 5,
+    borderRadius: RADIUS.control,
+  },
+  panel: { ...COLUMN, paddingHorizontal: GAP, paddingTop: 6, gap: 4 },
+});

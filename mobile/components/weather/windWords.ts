@@ -1,0 +1,31 @@
+import { formatDirection, formatQuantity } from "@crownline/core/display/figures";
+import type { Units } from "@crownline/core/display/units";
+import type { ForecastHour, ForecastWind, WindLevel } from "@crownline/core/protocol/forecast";
+import { HEIGHT_ABOVE_GROUND_M } from "@crownline/core/protocol/forecast";
+
+/** Where a balloon in this wind goes. */
+export const towardsDeg = ({ fromDeg }: ForecastWind): number => (fromDeg + 180) % 360;
+
+/** "10 m", "925 hPa" */
+export const nameLevel = (level: WindLevel, { altitude }: Units): string => {
+  const heightM = HEIGHT_ABOVE_GROUND_M[level];
+  return heightM ? formatQuantity(heightM, altitude) : level.replace("hPa", " hPa");
+};
+
+export const whyNoWind = (level: WindLevel, hour: ForecastHour | undefined): string =>
+  hour?.belowGround.includes(level) ? "below ground" : "no data";
+
+/** "above ground", or a pressure level's altitude in that hour. */
+export const placeLevel = (
+  level: WindLevel,
+  hour: ForecastHour | undefined,
+  { altitude }: Units,
+): string => {
+  if (level in HEIGHT_ABOVE_GROUND_M) return "above ground";
+  const wind = hour?.winds[level];
+  return wind ? formatQuantity(wind.altM, altitude) : whyNoWind(level, hour);
+};
+
+/** "8 km/h to 335°" */
+export const describeWind = (wind: ForecastWind, { speed }: Units): string =>
+  `${formatQuantity(wind.speedMs, speed)} to ${formatDirection(towardsDeg(wind))}`;

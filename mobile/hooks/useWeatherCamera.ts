@@ -1,0 +1,43 @@
+import type { Position } from "@crownline/core/flight/track";
+import { useMemo, useState } from "react";
+import type { MapCamera } from "../types/map";
+import { showProblem } from "../utils/toasts";
+import { useCurrentPosition } from "./useCurrentPosition";
+import { useLatestFlight } from "./useLatestFlight";
+import { useLocatePilot } from "./useLocatePilot";
+
+/** About a flight's length in every direction. */
+const SITE_ZOOM = 10;
+const WORLD: MapCamera = { centre: { lat: 35, lon: 0 }, zoom: 2 };
+
+/** Opens on the pilot, or else on their last launch site, or else on the world. Null until known. */
+export const useWeatherCamera = () => {
+  const position = useCurrentPosition();
+  const lastFlight = useLatestFlight("saved");
+  const locatePilot = useLocatePilot();
+  const [chosen, setChosen] = useState<MapCamera | null>(null);
+
+  const opening = useMemo((): MapCamera | null => {
+    if (position.data) return { centre: position.data, zoom: SITE_ZOOM };
+    if (lastFlight.isPending) return null;
+    const launch = lastFlight.data?.outline[0];
+    return launch ? { centre: { lat: launch[0], lon: launch[1] }, zoom: SITE_ZOOM } : WORLD;
+  }, [position.data, lastFlight.isPending, lastFlight.data]);
+  const camera = chosen ?? opening;
+
+  return {
+    camera,
+    locating: position.isPending,
+    located: Boolean(position.data),
+    /** A position that arrives late must not pull the map from under the pilot's finger. */
+    keepView: () => setChosen(camera),
+    zoomInOn: (centre: Position, zoom: number) =>
+      setChosen({ centre, zoom: Math.min(SITE_ZOOM, Math.round(zoom) + 2) }),
+    goToPilot: async () => {
+      const centre = await locatePilot();
+      if (centre) setChosen({ centre, zoom: SITE_ZOOM });
+      else
+        showProblem("Your position is not known. Check that location is allowed, or move the map.");
+    },
+  };
+};
