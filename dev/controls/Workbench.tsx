@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { HUB_URL } from "../phone/hubUrl";
 import "./workbench.css";
 
 // Matches the media query in workbench.css.
@@ -13,6 +14,12 @@ export const Workbench = ({ controls, children }: Props) => {
   const [unfolded, setUnfolded] = useState(false);
   return (
     <div className="workbench">
+      <link
+        rel="stylesheet"
+        href={`${HUB_URL}/dev/leaflet.css`}
+        precedence="default"
+        crossOrigin=""
+      />
       {!desktop && (
         <button
           className="handle"

@@ -3,6 +3,7 @@ import cors from "@fastify/cors";
 import serveFolder from "@fastify/static";
 import websocket from "@fastify/websocket";
 import Fastify from "fastify";
+import { createReadStream } from "node:fs";
 import { openMeteoReply } from "../forecast/openMeteoStandIn";
 import { drawTile } from "../tiles/drawTile";
 import { createSharedClock } from "./sharedClock";
@@ -33,6 +34,10 @@ export const startHub = async ({ port, servers, appFolder }: Options) => {
       reply.type("image/png").header("cache-control", "max-age=3600");
       return drawTile(Number(params.z), Number(params.x), Number(params.y));
     },
+  );
+  // Metro cannot bundle a style sheet that names images.
+  hub.get("/dev/leaflet.css", (_request, reply) =>
+    reply.type("text/css").send(createReadStream(require.resolve("leaflet/dist/leaflet.css"))),
   );
   if (appFolder) {
     await hub.register(serveFolder, { root: appFolder });

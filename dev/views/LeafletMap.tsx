@@ -1,5 +1,4 @@
 import type { MapViewProps, TileLayer } from "@crownline/mobile/types/map";
-import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { LeafletMarker } from "./LeafletMarker";
 import { createScene, fromLeaflet, leafletTiles, type Scene } from "./leafletScene";
