@@ -10,6 +10,3 @@ export const allowsDownloads = (template: string): boolean =>
 
 export const tileAddress = (template: string, { z, x, y }: Tile): string =>
   template.replace("{z}", String(z)).replace("{x}", String(x)).replace("{y}", String(y));
-
-/** Tile servers block clients that do not name themselves. */
-export const userAgent = (appVersion: string): string => `Crownline/${appVersion}`;

@@ -27,6 +27,7 @@ export const storedTileUrl = async (
 
 export const browserTilePorts: TilePorts = {
   builtInTileUrl: null,
+  userAgent: navigator.userAgent,
   source: (url, signal) => fetch(url, { signal, cache: "no-store" }),
   store: {
     directory: DIRECTORY,

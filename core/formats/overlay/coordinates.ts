@@ -13,7 +13,8 @@ const acrossDateLine = (path: Path): Path => {
   const west = near.reduce((a, b) => Math.min(a, b));
   const width = near.reduce((a, b) => Math.max(a, b)) - west;
   // A band round the whole earth does step from 180° west to 180° east.
-  if (lons.length > 2 && (width === 0 || width === FULL_TURN)) return path;
+  const isBand = lons.length > 2 && (width === 0 || width === FULL_TURN);
+  if (isBand && lons.every((lon) => Math.abs(lon) <= HALF_TURN)) return path;
   const shift = FULL_TURN * Math.floor((west + HALF_TURN) / FULL_TURN);
   return path.map((value, at) => (at % 2 === 0 ? (near[at / 2] ?? 0) - shift : value));
 };
@@ -71,10 +72,14 @@ const readRun = (numbers: readonly string[]): Path | null => {
 /** Null when the text is not longitudes and latitudes. */
 export const readCoordinates = (text: string): Path | null => {
   const words = text.includes("\n") || text.includes("\t") ? text.split(/\s+/) : text.split(" ");
-  return (
-    readTuples(words) ??
-    readTuples(words.filter(Boolean).join(" ").replace(/ ?, ?/g, ",").split(" ")) ??
-    // Without a decimal point, "8,5,47,3" could as well be 8.5, 47.3.
-    (text.includes(".") ? readRun(text.split(/[\s,;]+/).filter(Boolean)) : null)
-  );
+  const path = readTuples(words);
+  if (path) return path;
+
+  const tidy = text
+    .replace(/[\s;]+/g, " ")
+    .replace(/ ?, ?/g, ",")
+    .replace(/^ |[ ,]$/g, "");
+  // Without a decimal point, "8,5,47,3" could as well be 8.5, 47.3.
+  const isRun = tidy.includes(".") && tidy.includes(",") !== tidy.includes(" ");
+  return isRun ? readRun(tidy.split(/[ ,]/)) : readTuples(tidy.split(" "));
 };

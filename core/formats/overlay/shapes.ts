@@ -1,5 +1,5 @@
 import type { Element } from "@xmldom/xmldom";
-import { FULL_TURN, pathBounds } from "../../map/paths";
+import { FULL_TURN, HALF_TURN, pathBounds } from "../../map/paths";
 import { type Path, PATH_UNITS_PER_DEGREE, type Shape } from "../../records/overlay";
 import { childrenOf, childText, textOf } from "../xml";
 import { readCoordinates } from "./coordinates";
@@ -53,8 +53,9 @@ const track = (element: Element): Shape | null => {
 };
 
 const point = (element: Element): Shape | null => {
-  const path = pathOf(element);
-  return path?.length ? { kind: "point", path: path.slice(0, 2) } : null;
+  const [lon, lat] = pathOf(element) ?? [];
+  if (lon === undefined || lat === undefined) return null;
+  return { kind: "point", path: [((lon + HALF_TURN) % FULL_TURN) - HALF_TURN, lat] };
 };
 
 /** By element name. A reader gives null when the coordinates are missing or unreadable. */

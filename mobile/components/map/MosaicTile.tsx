@@ -1,5 +1,4 @@
 import type { Box } from "@crownline/core/map/mosaic";
-import { userAgent } from "@crownline/core/map/tileServer";
 import { useCallback } from "react";
 import { Image, StyleSheet } from "react-native";
 import { useRuntime } from "../../providers/RuntimeProvider";
@@ -7,12 +6,12 @@ import { useRuntime } from "../../providers/RuntimeProvider";
 type Props = { uri: string; box: Box; onEnd: (uri: string, shows: boolean) => void };
 
 export const MosaicTile = ({ uri, box, onEnd }: Props) => {
-  const { appVersion } = useRuntime();
+  const { userAgent } = useRuntime().tilePorts;
   const onLoad = useCallback(() => onEnd(uri, true), [onEnd, uri]);
   const onError = useCallback(() => onEnd(uri, false), [onEnd, uri]);
   return (
     <Image
-      source={{ uri, headers: { "User-Agent": userAgent(appVersion) } }}
+      source={{ uri, headers: { "User-Agent": userAgent } }}
       // A capture during Android's fade would show a pale map.
       fadeDuration={0}
       resizeMode="stretch"

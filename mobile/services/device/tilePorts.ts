@@ -36,6 +36,7 @@ type Build = { userAgent: string; builtInTileUrl: string | null };
 
 export const createTilePorts = ({ userAgent, builtInTileUrl }: Build): TilePorts => ({
   builtInTileUrl,
+  userAgent,
   source: (url, signal) => fetch(url, { signal, headers: { "User-Agent": userAgent } }),
   store: openTileStore(),
 });

@@ -18,6 +18,8 @@ export type TileStore = {
 export type TilePorts = {
   /** The build's own tile address, which serves until a server has announced one. */
   builtInTileUrl: string | null;
+  /** Tile servers block clients that do not name themselves. */
+  userAgent: string;
   source: TileSource;
   store: TileStore;
 };

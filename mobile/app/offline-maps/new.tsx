@@ -1,0 +1,1 @@
+export { NewArea as default } from "../../components/offline/NewArea";
