@@ -14,7 +14,7 @@ test("acceptance check 12: backup, reinstall and restore bring back flights, bal
   await addBalloon(before);
   await before.open("/overlays");
   await pickFiles(before, /^Import/, { "Hazards.kml": SAMPLE_KML });
-  await expect(before.page.getByRole("switch", { name: "Hazards" })).toBeVisible();
+  await expect(before.page.getByRole("group", { name: "Hazards" })).toBeVisible();
   await before.open("/logbook");
   await importFiles(before, mixedTrackFiles());
   await before.button("Done").click();
@@ -39,7 +39,7 @@ test("acceptance check 12: backup, reinstall and restore bring back flights, bal
   await expect(button(/Morning Star/)).toBeVisible();
   await button("Back").click();
   await button("Overlays").click();
-  await expect(page.getByRole("switch", { name: "Hazards" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Hazards" })).toBeVisible();
 });
 
 test("importing several files tells what became of each", async ({ openPilot }) => {

@@ -10,6 +10,9 @@ import type { LoggedFix, TrackLog } from "./trackLog";
 
 const MAX_FILE_MB = 30;
 
+// Loggers write -9999, 32767 or 1e25 for an altitude that they don't know.
+const ALTITUDE_M = { min: -900, max: 25_000 };
+
 const OPENING_BYTES = 8192;
 
 /** Judged by content, since names and types get lost on the way to a phone. */
@@ -46,7 +49,7 @@ const readLog = async (bytes: Uint8Array, progress: Progress): Promise<TrackLog>
   );
   const fixes = keep(
     timed,
-    ({ altM }) => Number.isFinite(altM),
+    ({ altM }) => altM !== null && altM > ALTITUDE_M.min && altM < ALTITUDE_M.max,
     "This track has no altitudes. Export it again with its altitudes.",
   );
   return { ...log, fixes };

@@ -31,16 +31,16 @@ export const PictureCaption = ({ shared, scale }: Props) => {
   const { flight, track, bandHeightM } = shared;
   const profile = useMemo(() => altitudeProfile(track, PROFILE, bandHeightM), [track, bandHeightM]);
   const title = shorten(flightTitle(flight), 52);
-  const titleSize = title.length > 19 ? 15 : 21;
+  const titleSize = Math.min(21, Math.max(15, 420 / title.length)) * scale;
   return (
     <View style={{ paddingHorizontal: PICTURE.gutter * scale }}>
       <View style={[styles.row, { height: 46 * scale, gap: 10 * scale }]}>
         <PictureWords
-          size={titleSize * scale}
+          size={titleSize}
           font="bold"
           tone="ink"
           numberOfLines={2}
-          style={styles.fill}
+          style={[styles.fill, { lineHeight: 1.15 * titleSize }]}
         >
           {title}
         </PictureWords>

@@ -17,14 +17,14 @@ export const RangeRings = ({ size, centre, spacing }: Props) => {
   return (
     <G>
       <Rect {...size} fill={tint} />
-      <Rect {...size} fill={primary} opacity={0.2} />
+      <Rect {...size} fill={primary} opacity={0.34} />
       <G transform={`translate(${centre.x} ${centre.y})`} stroke={primary} strokeWidth={0.5}>
         {radii.reverse().map((radius) => (
           <Circle
             key={radius}
             r={radius}
             fill={card}
-            fillOpacity={1.6 / radii.length}
+            fillOpacity={2.2 / radii.length}
             strokeOpacity={0.3}
           />
         ))}
