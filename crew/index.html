@@ -28,8 +28,8 @@
         <header id="heading" class="card">
           <div class="title">
             <h1 id="name" dir="auto"></h1>
-            <strong id="badge" role="status" aria-label="Flight status"></strong>
-            <span id="age" role="timer" aria-label="Age of the last position"></span>
+            <p><strong id="badge" role="status" aria-label="Flight status"></strong>
+            <span id="age" role="timer" aria-label="Age of the last position"></span></p>
           </div>
           <p id="notice" role="alert"></p>
         </header>

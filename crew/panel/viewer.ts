@@ -1,4 +1,4 @@
-import { formatQuantity } from "@crownline/core/display/figures";
+import { formatRange } from "@crownline/core/display/formatRange";
 import { bearingDeg, distanceM } from "@crownline/core/flight/geo";
 import type { Position } from "@crownline/core/flight/track";
 import { onPress, part, write } from "../dom";
@@ -43,10 +43,7 @@ export const createViewer = (onChange: () => void) => {
     if (!position) return ["", watchId === null ? "Show me" : "Finding you…"];
     const metres = distanceM(position, latest);
     if (metres < ARRIVED_M) return ["", "You are there"];
-    return [
-      formatQuantity(metres, units.distance),
-      `${compassWords(bearingDeg(position, latest))} of you`,
-    ];
+    return [formatRange(metres, units), `${compassWords(bearingDeg(position, latest))} of you`];
   };
 
   return {

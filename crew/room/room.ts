@@ -16,6 +16,8 @@ export type Room = {
   points: RoomPoint[];
   /** The moment up to which nothing is missing. */
   heardAt: number;
+  /** When the newest position came in, if this page saw it come. */
+  movedAt: number;
 };
 
 export const emptyRoom = (): Room => ({
@@ -25,6 +27,7 @@ export const emptyRoom = (): Room => ({
   bandHeightM: 0,
   points: [],
   heardAt: 0,
+  movedAt: 0,
 });
 
 /** True if it is the newest. */
@@ -51,7 +54,9 @@ export const applyReply = (room: Room, reply: RoomReply): void => {
 export const applyMessage = (room: Room, message: ServerMessage): void => {
   if ("serverTime" in message) room.heardAt = Date.parse(message.serverTime);
   if (message.type === "pos") {
-    if (addPoint(room, message)) room.name = message.name;
+    if (!addPoint(room, message)) return;
+    room.name = message.name;
+    room.movedAt = room.heardAt;
   } else if (message.type === "status") {
     room.status = message.status;
     room.statusAt = Date.parse(message.statusAt);

@@ -13,6 +13,7 @@ export type Standing = FlightStatus | "lost" | "offline";
 export const standingOf = ({ room, link }: Watch, latest: RoomPoint): Standing => {
   if (room.status === "landed" || room.status === "ended") return room.status;
   if (link === "offline") return "offline";
-  if (room.heardAt - latest.t > LOST_AFTER_MS) return "lost";
+  // Positions that come late, but keep coming, are no lost signal. Their age says how late.
+  if (room.heardAt - Math.max(latest.t, room.movedAt) > LOST_AFTER_MS) return "lost";
   return room.status === "flying" ? "flying" : "waiting";
 };
