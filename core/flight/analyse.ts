@@ -1,17 +1,16 @@
-import { type Detection, flightAtEnd } from "./detector";
+import { type Outcome, flightAtEnd } from "./detector";
 import type { Fix, TrackPoint } from "./track";
 import { newTracker, trackFix } from "./tracker";
 
 /** Reads a finished recording as the recorder would have. Both times are null without a take-off. */
 export const analyseRecording = (
   readings: readonly (Fix & { pressureHpa: number | null })[],
-): Detection & { points: TrackPoint[] } => {
+): Outcome & { points: TrackPoint[] } => {
   const tracker = newTracker();
   const points: TrackPoint[] = [];
   for (const reading of [...readings].sort((a, b) => a.t - b.t)) {
     const point = trackFix(tracker, reading, reading.pressureHpa);
     if (point) points.push(point);
   }
-  const { takeoffAt, landingAt, landings } = flightAtEnd(tracker.state.detector, tracker.recent);
-  return { points, takeoffAt, landingAt, landings };
+  return { points, ...flightAtEnd(tracker.state.detector, tracker.recent) };
 };

@@ -185,3 +185,12 @@ it.each([1, 2, 3, 4, 5])("finds the landing through noisy GPS with no barometer 
 it("finds no flight in an empty recording", () => {
   expect(found([])).toEqual(NO_FLIGHT);
 });
+
+it("says when a recording holds only a drive", () => {
+  const drive = [stand(100), ...DRIVE, stand(200)];
+  expect(found(simulate(drive))).toEqual([100, 500, 1]);
+  expect([drive, [...drive, ...HOP]].map((legs) => analyse(simulate(legs)).isDrive)).toEqual([
+    true,
+    false,
+  ]);
+});

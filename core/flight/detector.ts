@@ -18,7 +18,10 @@ const SHORTEST_MOVEMENT_MS = 15 * SECOND_MS;
 
 type Kind = keyof typeof LIKENESS;
 
-export type Detection = { takeoffAt: number | null; landingAt: number | null; landings: number };
+type Detection = { takeoffAt: number | null; landingAt: number | null; landings: number };
+
+/** `isDrive`: the recording holds nothing more like a flight than a road journey. */
+export type Outcome = Detection & { touchedDown: boolean; isDrive: boolean };
 
 export type Detector = {
   /** The finished movements of the best kind so far, taken together. */
@@ -97,20 +100,18 @@ export const flightSoFar = (detector: Detector): Detection => {
 };
 
 /** The flight, if the recording ends here. Without a touchdown, it lasts to the last point. */
-export const flightAtEnd = (
-  detector: Detector,
-  points: readonly TrackPoint[],
-): Detection & { touchedDown: boolean } => {
+export const flightAtEnd = (detector: Detector, points: readonly TrackPoint[]): Outcome => {
   const now = points.at(-1);
   const { movement } = detector;
   const touchdownAt = now && movement ? haltedAt(since(points, movement.since), now) : null;
   const flight = now && bestAfter(detector, touchdownAt ?? now.t);
-  if (!flight) return { ...NO_FLIGHT, touchedDown: false };
+  if (!flight) return { ...NO_FLIGHT, touchedDown: false, isDrive: false };
   const { takeoffAt, landingAt, landings } = flight;
   return {
     takeoffAt,
     landingAt,
     landings,
     touchedDown: touchdownAt !== null || flight === detector.best,
+    isDrive: flight.kind === "drive",
   };
 };

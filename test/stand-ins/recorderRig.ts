@@ -100,8 +100,6 @@ export const openRecorderRig = async ({
   };
 };
 
-export type RecorderRig = Awaited<ReturnType<typeof openRecorderRig>>;
-
 /** A rig with a flight under way, and what SQLite holds of that flight. */
 export const startRecorderRig = async (lasting: Partial<Lasting> = {}) => {
   const rig = await openRecorderRig(lasting);

@@ -3,7 +3,6 @@ import { advance, keepGoing, lastActiveAt, type Outing } from "@crownline/core/f
 import type { Fix, TrackPoint } from "@crownline/core/flight/track";
 import { backfillFix, trackFix } from "@crownline/core/flight/tracker";
 import { DAY_MS, SECOND_MS } from "@crownline/core/time";
-import { DrizzleQueryError } from "drizzle-orm";
 import type { Foundation } from "../foundation";
 import { saveRecording } from "../storage/recordings";
 import { createFixDater } from "./fixDates";
@@ -15,9 +14,6 @@ const FIRST_FIX_DUE_MS = 60 * SECOND_MS;
 const WRITE_RETRY_MS = 5 * SECOND_MS;
 
 export type FlightNeeds = Pick<Foundation, "database" | "settings" | "clock" | "crashReports">;
-
-/** The ORM's errors quote the values of the query, and a crash report must carry no position. */
-const withoutQuery = (error: unknown) => (error instanceof DrizzleQueryError ? error.cause : error);
 
 /** The flight in memory, which runs ahead of SQLite only until the next `save`. */
 export const createActiveFlight = (
@@ -47,7 +43,7 @@ export const createActiveFlight = (
     const stoppedOrResumed = next.stoppedAt !== stored.stoppedAt;
     const exists = await saveRecording(database, next, { points: unsaved, stoppedOrResumed }).catch(
       (error: unknown) => {
-        if (failedAt === null) crashReports.report(withoutQuery(error), "storage");
+        if (failedAt === null) crashReports.report(error, "storage");
         failedAt = now();
         throw error;
       },

@@ -50,7 +50,7 @@ it.each([0, 150, 580])(
       const batches = [30, 60, 90, 120, 150, 180].map((end) =>
         fixesBetween(from + end - 45, from + end).sort((a, b) => hashToUnit(a.t) - hashToUnit(b.t)),
       );
-      await Promise.all(batches.map(recorder.deliver));
+      for (const batch of batches) await recorder.deliver(batch);
       await feed(between(readings, from + 180, 800));
     });
     expect(recorded).toEqual(await recordInOrder());
@@ -93,4 +93,13 @@ it("loses no point when the phone's clock is set back in flight", async () => {
     await recorder.deliver([fix]);
   }
   expect(await points()).toHaveLength(400);
+});
+
+it("catches up in one write when deliveries come faster than storage takes them", async () => {
+  const { recorder, connection, clock, points } = await startRecorderRig();
+  const exec = jest.spyOn(connection, "exec");
+  clock.set(at(100));
+  await Promise.all(fixesBetween(0, 100).map((fix) => recorder.deliver([fix])));
+  expect(await points()).toHaveLength(50);
+  expect(exec.mock.calls.filter(([sql]) => sql === "COMMIT")).toHaveLength(1);
 });

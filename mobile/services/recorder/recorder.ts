@@ -50,12 +50,18 @@ export const openRecorder = async (needs: Needs): Promise<Recorder> => {
     } else if (!stopped) news.forEach(tell);
   };
 
-  const update = (change?: () => void) =>
-    enqueue(async () => {
-      if (change) guarded(change);
-      await active?.save();
-      await publish();
-    });
+  // Deliveries that arrive during a write share the next one, so slow storage builds no backlog.
+  const waiting: (readonly Fix[])[] = [];
+  const update = async () => {
+    const fixes = waiting.splice(0).flat();
+    if (fixes.length > 0) {
+      // The system goes on delivering if the app died between ending a flight and its tracking.
+      if (!active) return sensors.stop();
+      guarded(() => active?.take(fixes));
+    }
+    await active?.save();
+    await publish();
+  };
 
   const end = async () => {
     try {
@@ -99,13 +105,16 @@ export const openRecorder = async (needs: Needs): Promise<Recorder> => {
       return () => void listeners.delete(listener);
     },
     start: (plan) => enqueue(() => start(plan)),
-    deliver: async (fixes) => {
-      await update(() => active?.take(fixes));
-      // The system goes on delivering if the app died between ending a flight and ending tracking.
-      await enqueue(async () => (active ? undefined : sensors.stop()));
+    deliver: (fixes) => {
+      waiting.push(fixes);
+      return enqueue(update);
     },
-    tick: () => update(),
-    keepRecording: () => update(() => active?.keep()),
+    tick: () => enqueue(update),
+    keepRecording: () =>
+      enqueue(() => {
+        active?.keep();
+        return update();
+      }),
     stop: () => enqueue(end),
   };
 };
