@@ -1,8 +1,10 @@
 import { MAX_MESSAGE_BYTES } from "@crownline/core/protocol/limits";
+import { SECOND_MS } from "@crownline/core/time";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
+import websocket from "@fastify/websocket";
 import Fastify, { LogController } from "fastify";
 import type { Clock } from "./clock";
 import type { ForecastStore } from "./forecast/store";
@@ -15,7 +17,7 @@ import { crewPageRoute } from "./routes/crewPage";
 import { answerError, answerNotFound } from "./routes/errors";
 import { forecastRoute } from "./routes/forecast";
 import { healthRoute } from "./routes/health";
-import { liveRoute } from "./routes/live";
+import { liveRoute, socketOptions } from "./routes/live";
 import { removeRoomRoute } from "./routes/removeRoom";
 import { roomRoute } from "./routes/room";
 import { securityHeaders } from "./routes/securityHeaders";
@@ -23,6 +25,8 @@ import type { Settings } from "./settings";
 
 /** A whole festival reconnects at once after a restart. */
 const CONNECTION_BACKLOG = 4096;
+/** On closing, HTTP connections get this long to finish. */
+const CLOSING_GRACE_MS = 3 * SECOND_MS;
 
 export type RunningServer = { url: string; close(): Promise<void> };
 
@@ -55,6 +59,7 @@ export const serve = async ({
   app.addHook("onReady", hub.start).addHook("onClose", hub.close);
   app.setErrorHandler(answerError).setNotFoundHandler(answerNotFound);
 
+  app.register(websocket, socketOptions(hub));
   app.register(rateLimit, { global: false });
   app.register(retention, { store, clock, retentionDays: settings.retentionDays });
   app.register(liveRoute, { hub, clock });
@@ -71,15 +76,21 @@ export const serve = async ({
     http.register(healthRoute, { store });
   });
 
+  const close = async () => {
+    const timer = setInterval(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
+    await app.close();
+    clearInterval(timer);
+  };
+
   try {
     const url = await app.listen({
       port: settings.port,
       host: settings.host,
       backlog: CONNECTION_BACKLOG,
     });
-    return { url, close: () => app.close() };
+    return { url, close };
   } catch (error) {
-    await app.close();
+    await close();
     throw error;
   }
 };

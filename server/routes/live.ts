@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_BYTES } from "@crownline/core/protocol/limits";
 import { SECOND_MS } from "@crownline/core/time";
-import websocket, { type WebSocket } from "@fastify/websocket";
-import type { FastifyPluginAsync } from "fastify";
+import type { WebSocket, WebsocketPluginOptions } from "@fastify/websocket";
+import type { FastifyInstance, FastifyPluginAsync } from "fastify";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Clock } from "../clock";
 import type { Hub } from "../live/hub";
@@ -52,23 +52,23 @@ const serve = (socket: WebSocket, options: Options) => {
     });
 };
 
-export const liveRoute: FastifyPluginAsync<Options> = async (app, options) => {
-  await app.register(websocket, {
-    options: { maxPayload: MAX_FRAME_BYTES, perMessageDeflate: false },
-    // A broken frame is the peer's fault, and ws is already closing with the code that says so.
-    errorHandler: () => undefined,
-    async preClose() {
-      await options.hub.drain();
-      // The last acknowledgements go out before the sockets close.
-      await nextTurn();
-      const server = app.websocketServer;
-      server.clients.forEach((socket) => socket.close(CLOSE_RESTARTING));
-      const timer = setTimeout(() => server.clients.forEach((s) => s.terminate()), GOODBYE_MS);
-      await new Promise((closed) => server.close(closed));
-      clearTimeout(timer);
-    },
-  });
+export const socketOptions = (hub: Hub): WebsocketPluginOptions => ({
+  options: { maxPayload: MAX_FRAME_BYTES, perMessageDeflate: false },
+  // A broken frame is the peer's fault, and ws is already closing with the code that says so.
+  errorHandler: () => undefined,
+  async preClose(this: FastifyInstance) {
+    await hub.drain();
+    // The last acknowledgements go out before the sockets close.
+    await nextTurn();
+    const { clients } = this.websocketServer;
+    clients.forEach((socket) => socket.close(CLOSE_RESTARTING));
+    const timer = setTimeout(() => clients.forEach((socket) => socket.terminate()), GOODBYE_MS);
+    await new Promise((closed) => this.websocketServer.close(closed));
+    clearTimeout(timer);
+  },
+});
 
+export const liveRoute: FastifyPluginAsync<Options> = async (app, options) => {
   app.get("/live", { websocket: true, config: { rateLimit: FESTIVAL_RATE } }, (socket) =>
     serve(socket, options),
   );
