@@ -27,10 +27,10 @@ export const formatBytes = (bytes: number): string => {
 /** Why so many tiles cannot be downloaded, or null when they can. */
 export const sizeProblem = (tileCount: number, freeBytes: number): string | null => {
   if (tileCount > MAX_AREA_TILES) {
-    return `An area holds at most ${formatNumber(MAX_AREA_TILES)} tiles. Make it smaller, or choose less detail.`;
+    return `An area holds at most ${formatNumber(MAX_AREA_TILES)} tiles. Shrink it, or lower the zoom.`;
   }
   const shortBy = estimateBytes(tileCount) + RESERVED_BYTES - freeBytes;
   return shortBy > 0
-    ? `Not enough space on this phone. Free ${formatBytes(shortBy)}, or choose a smaller area.`
+    ? `Not enough space. Free ${formatBytes(shortBy)}, or choose a smaller area.`
     : null;
 };

@@ -28,6 +28,7 @@ test("overlays", async ({ openPilot }) => {
   await button("Close").click();
 
   await button("Show on map").last().click();
+  await expect(page.getByText("Zoom in to see every")).toBeVisible();
   await shootOnce(page, "overlay-national");
   await button("Back").click();
   await button("Show on map").first().click();

@@ -3,7 +3,7 @@ import { useBaseLayers } from "../../hooks/useBaseLayers";
 import { useNativeViews } from "../../providers/NativeViewsProvider";
 import { usePalette } from "../../theme/palette";
 import type { MapViewProps } from "../../types/map";
-import { Words } from "../ui/Words";
+import { Attribution } from "./Attribution";
 
 type Props = Omit<MapViewProps, "mapType" | "tileLayers"> & {
   /** Must give the map a size. */
@@ -20,28 +20,11 @@ export const BaseMap = ({ style, attributionBottom = 0, ...map }: Props) => {
   return (
     <View style={[styles.frame, { backgroundColor: palette.blankMap }, style]}>
       <MapView mapType={mapType} tileLayers={tileLayers} {...map} />
-      {attribution ? (
-        <Words
-          kind="fine"
-          maxFontSizeMultiplier={1}
-          style={[styles.attribution, { bottom: attributionBottom, backgroundColor: palette.card }]}
-        >
-          {attribution}
-        </Words>
-      ) : null}
+      {attribution ? <Attribution text={attribution} bottom={attributionBottom} /> : null}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden" },
-  attribution: {
-    position: "absolute",
-    right: 0,
-    paddingLeft: 6,
-    paddingRight: 12,
-    fontSize: 10,
-    borderTopLeftRadius: 6,
-    pointerEvents: "none",
-  },
 });

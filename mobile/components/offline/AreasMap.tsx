@@ -35,5 +35,5 @@ export const AreasMap = ({ areas, focus }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  map: { height: "28%" },
+  map: { height: 190 },
 });

@@ -10,9 +10,8 @@ import { useStore } from "zustand";
 import { useAreaCommand } from "../../hooks/useAreaCommand";
 import { useSpareBytes } from "../../hooks/useSpareBytes";
 import { useRuntime } from "../../providers/RuntimeProvider";
-import { downloadProblem } from "../../services/tiles/config";
 import { usePalette } from "../../theme/palette";
-import { COLUMN, GAP, GUTTER, SHADOW } from "../../theme/tokens";
+import { COLUMN, GAP, GUTTER } from "../../theme/tokens";
 import { TextPrompt } from "../form/TextPrompt";
 import { nameRule } from "../overlays/nameRule";
 import { ActionButton } from "../ui/ActionButton";
@@ -37,7 +36,6 @@ export const DownloadPanel = ({ bounds }: Props) => {
   const { tiles } = useRuntime();
   const { card } = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const config = useStore(tiles.config);
   const others = useStore(tiles.areas);
   const spareBytes = useSpareBytes() ?? Infinity;
   const adding = useAreaCommand();
@@ -48,20 +46,10 @@ export const DownloadPanel = ({ bounds }: Props) => {
 
   const coverage: Coverage = chosen ?? { bounds: bounds ?? [0, 0, 0, 0], minZoom, maxZoom };
   const tileCount = bounds ? countTiles(coverage) : 0;
-  const problem = downloadProblem(config) ?? sizeProblem(tileCount, spareBytes);
+  const problem = sizeProblem(tileCount, spareBytes);
 
   return (
     <>
-      <View style={styles.anchor}>
-        {problem && (
-          <Notice
-            kind="danger"
-            title="Cannot download this area"
-            detail={problem}
-            style={styles.problem}
-          />
-        )}
-      </View>
       <View style={{ backgroundColor: card, paddingBottom: bottom + GAP }}>
         <View style={styles.panel}>
           <AreaFigures
@@ -87,12 +75,15 @@ export const DownloadPanel = ({ bounds }: Props) => {
             max={AREA_ZOOM.max}
             onChange={setMaxZoom}
           />
-          <ActionButton
-            label="Download"
-            icon="download"
-            disabled={!bounds || problem !== null}
-            onPress={() => setChosen(coverage)}
-          />
+          <View style={styles.action}>
+            <ActionButton
+              label="Download"
+              icon="download"
+              disabled={!bounds || problem !== null}
+              onPress={() => setChosen(coverage)}
+            />
+            {problem && <Notice kind="danger" title={problem} style={styles.problem} />}
+          </View>
         </View>
       </View>
       {chosen && (
@@ -119,13 +110,14 @@ export const DownloadPanel = ({ bounds }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  anchor: COLUMN,
+  action: { paddingTop: 6 },
   problem: {
-    ...SHADOW,
     position: "absolute",
-    left: GAP,
-    right: GAP,
-    bottom: 20,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    minHeight: "100%",
+    justifyContent: "center",
     pointerEvents: "none",
   },
   panel: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 10, gap: 8 },

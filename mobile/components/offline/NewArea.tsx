@@ -20,6 +20,7 @@ import { FrameEditor } from "./FrameEditor";
 const WHOLE_WORLD = { centre: { lat: 30, lon: 0 }, zoom: 2 };
 /** The first rectangle then holds a morning's flight in any direction. */
 const REGION_ZOOM = 9.5;
+const COUNTRY_ZOOM = 6;
 const FIRST_FRAME: AreaFrame = { left: 0.14, top: 0.2, right: 0.86, bottom: 0.8 };
 
 export const NewArea = () => {
@@ -34,6 +35,8 @@ export const NewArea = () => {
   const [isDrawing, setDrawing] = useState(false);
   const [held, setHeld] = useState<MapCamera | null>(null);
   const first = useMemo(() => (home ? { centre: home, zoom: REGION_ZOOM } : WHOLE_WORLD), [home]);
+  const isFarOut = viewport !== null && viewport.zoom < COUNTRY_ZOOM;
+  const hint = isFarOut ? "Zoom in to where you fly" : "Move the map, or drag a corner";
 
   const actions = (
     <>
@@ -70,7 +73,7 @@ export const NewArea = () => {
         />
         <View style={[styles.hint, { backgroundColor: card }]}>
           <Words kind="small" centred maxFontSizeMultiplier={1.2}>
-            {isDrawing ? "Drag across the map to draw the area" : "Move the map, or drag a corner"}
+            {isDrawing ? "Drag across the map to draw the area" : hint}
           </Words>
         </View>
         {size && (

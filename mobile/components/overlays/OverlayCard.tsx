@@ -57,7 +57,11 @@ export const OverlayCard = ({ overlay }: Props) => {
             label="Show on map"
             look="tint"
             compact
-            onPress={() => changing.mutate({ visible: true }, { onSuccess: openMap })}
+            onPress={() =>
+              overlay.visible
+                ? openMap()
+                : changing.mutate({ visible: true }, { onSuccess: openMap })
+            }
             style={styles.fill}
           />
           <IconAction
