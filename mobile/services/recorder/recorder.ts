@@ -1,4 +1,5 @@
 import { newOuting } from "@crownline/core/flight/outing";
+import type { Fix } from "@crownline/core/flight/track";
 import { blankFlight } from "@crownline/core/records/flight";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
