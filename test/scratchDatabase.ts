@@ -15,7 +15,7 @@ export const queryOnce = async (url: string, sql: string, values?: unknown[]) =>
   }
 };
 
-export type ScratchDatabase = { url: string; drop(): Promise<void> };
+type ScratchDatabase = { url: string; drop(): Promise<void> };
 
 /** An empty database beside the one at DATABASE_URL, which is left untouched. */
 export const createScratchDatabase = async (): Promise<ScratchDatabase> => {

@@ -56,7 +56,6 @@ export type ErrorCode =
   | "unavailable";
 
 const livePositionSchema = pilotPointSchema.extend({ status: flightStatusSchema });
-export type LivePosition = z.infer<typeof livePositionSchema>;
 
 const answeredSchema = z.enum(["pos", "status"]);
 

@@ -73,7 +73,7 @@ export const setStatus = (pilot: Pilot, { t, status }: StatusWrite): void => {
   pilot.statusT = t;
 };
 
-/** Points of the pilot's trail as `LivePosition`s in JSON, with commas between. */
+/** Points of the pilot's trail as JSON for `others`, with commas between. */
 export const positionsJson = ({ pilotId, name, status }: Pilot, points: TrailPoint[]): string => {
   const who = JSON.stringify({ pilotId, name, status }).slice(0, -1);
   return points.map(({ json }) => `${who},${json.slice(1)}`).join();

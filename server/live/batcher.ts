@@ -2,7 +2,7 @@ const MAX_BATCH = 2000;
 /** Bounds the memory that a stalled database can cost. */
 const MAX_WAITING_BATCHES = 25;
 
-export type Batcher<Item, Result> = {
+type Batcher<Item, Result> = {
   add(item: Item): Promise<Result>;
   /** Finishes what it has been given, and fails whatever comes later. */
   close(): Promise<void>;

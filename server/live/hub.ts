@@ -10,7 +10,7 @@ import { encode, type Peer } from "./peer";
 import { createRoomPeers } from "./roomPeers";
 import { countWatchers } from "./watchers";
 
-export type CommitOutcome = WriteOutcome | "unavailable";
+type CommitOutcome = WriteOutcome | "unavailable";
 export type Hub = ReturnType<typeof createHub>;
 
 /** Commits what pilots send, and passes it on to crews and groups from whichever instance took it. */

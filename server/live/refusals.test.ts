@@ -1,11 +1,5 @@
 import { MINUTE_MS, toIso } from "@crownline/core/time";
-import {
-  connectClient,
-  connectCrew,
-  connectPilot,
-  fetchRoom,
-  newFlightKeys,
-} from "../../test/server/clients";
+import { connectClient, connectPilot, fetchRoom, newFlightKeys } from "../../test/server/clients";
 import { createDeployment } from "../../test/server/deployment";
 
 let deployment, url, now;

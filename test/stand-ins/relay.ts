@@ -15,7 +15,7 @@ export type Faults = {
   goSilent(on: boolean): void;
 };
 
-export type Relay = Faults & { port: number; close(): Promise<void> };
+type Relay = Faults & { port: number; close(): Promise<void> };
 
 /** A TCP relay on loopback, in front of a server or a database, that can be told to misbehave. */
 export const startRelay = async (to: { host: string; port: number }, port = 0): Promise<Relay> => {

@@ -6,7 +6,7 @@ import { createMemoryForecastStore } from "./memoryForecastStore";
 import { createMemoryRooms } from "./memoryRoomStore";
 import { startRelay, type Faults } from "./relay";
 
-export type StandInServer = RunningServer &
+type StandInServer = RunningServer &
   Faults & {
     /** Answers a pilot's join with an error and closes the socket. Other writes get an error. */
     refusePilots(on: boolean): void;
