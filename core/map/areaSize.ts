@@ -19,7 +19,7 @@ export const sizeFigure = (bytes: number): { value: string; unit: string } => {
 };
 
 /** "4.2 MB" */
-export const formatBytes = (bytes: number): string => {
+const formatBytes = (bytes: number): string => {
   const { value, unit } = sizeFigure(bytes);
   return `${value} ${unit}`;
 };

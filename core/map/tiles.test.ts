@@ -1,5 +1,5 @@
-import { createCanvas } from "@napi-rs/canvas";
 import fc from "fast-check";
+import { readFileSync } from "node:fs";
 import { enlargedFrom, mosaicCells } from "./mosaic";
 import { countTiles, coveredBy, tilePath, tilesOf } from "./tileGrid";
 import { isWholeImage } from "./tileImage";
@@ -71,7 +71,7 @@ describe("a mosaic", () => {
 });
 
 test.each(["png", "jpeg", "webp"])("a whole %s is an image, and no part of one is", (format) => {
-  const bytes = createCanvas(8, 8).encodeSync(format);
+  const bytes = readFileSync(`${__dirname}/../../test/stand-ins/tiles/8/127/83.${format}`);
   expect(isWholeImage(bytes)).toBe(true);
   expect([...bytes.keys()].filter((length) => isWholeImage(bytes.subarray(0, length)))).toEqual([]);
 });

@@ -63,8 +63,10 @@ export const AreaStatus = ({ area, progress }: Props) => {
           style={styles.cancel}
         />
       </View>
-      {progress?.waiting && (
-        <Notice icon="timer-sand" title="Paused" detail={WAITS[progress.waiting]} />
+      {progress && (
+        <Words kind="small" tone={progress.waiting ? "warning" : "muted"} aria-live="polite">
+          {progress.waiting ? WAITS[progress.waiting] : "Keep Crownline open until it is ready."}
+        </Words>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { Words } from "../ui/Words";
 
 const DOT = 18;
 const HEIGHT = 48;
-const DOT_TOP = 8;
+const DOT_TOP = 7;
 const LETTER_WIDTH = 7.5;
 const WIDEST = 140;
 
@@ -29,11 +29,13 @@ export const PointFace = ({ colour, caption }: Props) => (
 );
 
 const styles = StyleSheet.create({
-  face: { alignItems: "center", paddingTop: DOT_TOP, gap: 2 },
+  face: { alignItems: "center", paddingTop: DOT_TOP, gap: 5 },
   dot: {
     width: DOT,
     height: DOT,
-    borderRadius: DOT / 2,
+    // A diamond, since round dots are the pilot and other balloons.
+    transform: [{ rotate: "45deg" }],
+    borderRadius: 4,
     borderWidth: 2.5,
     borderColor: LIGHT_PALETTE.card,
   },

@@ -165,6 +165,28 @@ test("a full disk stops the download and says so", async () => {
   expect(folder.requests).toHaveLength(4);
 });
 
+test("with a database too full to write, the download ends and its tiles can still be deleted", async () => {
+  phone.crashReports.report = jest.fn();
+  await tiles.areas.add(VALLEY);
+  await phone.database.run((_, connection) => connection.exec("PRAGMA query_only = ON"));
+  const [area] = await settled();
+  expect(area).toMatchObject({ status: "failed", problem: "noSpace" });
+  expect(phone.crashReports.report).toHaveBeenCalledTimes(1);
+
+  await tiles.areas.remove(area.id).catch(() => undefined);
+  expect(storedPaths()).toEqual([]);
+});
+
+test("a download moves to a newly announced tile server", async () => {
+  const next = await serveTileFolder();
+  await stallPartWay();
+  await phone.settings.update({ serverUrl: next.url });
+  const areas = await settled();
+  next.close();
+  expect(areas).toMatchObject([{ status: "ready" }]);
+  expect(next.requests).toHaveLength(countTiles(VALLEY) - 10);
+});
+
 describe("refuses before it starts", () => {
   afterEach(() => expect([folder.requests, tiles.areas.getState()]).toEqual([[], []]));
 

@@ -90,12 +90,21 @@ export const openAreas = async (needs: AreaNeeds, config: ConfigStore): Promise<
         for (let area; !stop.signal.aborted && (area = queued().pop());) {
           await download(area, stop.signal);
         }
+      } catch (error) {
+        report(error);
+        // The database cannot take the news, but the pilot must not be left waiting.
+        const halted = queued();
+        setState(
+          (all) =>
+            all.map((area) => (halted.includes(area) ? { ...area, ...outcome("noSpace") } : area)),
+          true,
+        );
       } finally {
         running = null;
         progress.setState(null, true);
       }
     };
-    running = { stop, ended: downloadAll().catch(report) };
+    running = { stop, ended: downloadAll() };
   };
 
   const stopDownloads = async () => {
@@ -152,6 +161,8 @@ export const openAreas = async (needs: AreaNeeds, config: ConfigStore): Promise<
   };
   const unsubscribe = inFront.subscribe(startOnceInFront);
   startOnceInFront();
+  // A download moves to a new tile address at once, since the old one may be gone.
+  config.subscribe(() => running && command(stopDownloads));
 
   return {
     ...areas,
@@ -192,7 +203,8 @@ export const openAreas = async (needs: AreaNeeds, config: ConfigStore): Promise<
         if (!area) return;
         await stopDownloads();
         // Should the app be closed halfway, the area is still listed, and not as ready.
-        await change(id, outcome("missing"));
+        // A disk too full to note that must not stop the deleting.
+        await change(id, outcome("missing")).catch(() => undefined);
         const others = areas.getState().filter((other) => other.id !== id);
         await removeTiles(area, others);
         await deleteOfflineArea(database, id);

@@ -1,8 +1,6 @@
 import { type AreaNeeds, type OfflineAreas, openAreas } from "./areas";
 import { type ConfigNeeds, type ConfigStore, openConfig } from "./config";
 
-export type { TilePorts } from "./ports";
-
 export type Tiles = { config: ConfigStore; areas: OfflineAreas };
 
 /** Never waits for the network. */
