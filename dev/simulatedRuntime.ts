@@ -4,6 +4,7 @@ import { onceSuccessful } from "@crownline/mobile/utils/onceSuccessful";
 import { seedFlights } from "./demo/flights";
 import { DEMO_GROUP_CODE } from "./demo/morningFlight";
 import { runOtherBalloons } from "./demo/otherBalloons";
+import { seedOverlays } from "./demo/overlays";
 import { openBrowserPhone } from "./phone/browserPhone";
 import { conditions } from "./phone/conditions";
 import { phoneEvents } from "./phone/events";
@@ -24,7 +25,9 @@ export const openRuntime = onceSuccessful(async (): Promise<Runtime> => {
 });
 
 export const loadDemoData = async (count = 48): Promise<void> => {
-  await seedFlights(await openRuntime(), { count });
+  const runtime = await openRuntime();
+  await seedFlights(runtime, { count });
+  await seedOverlays(runtime);
 };
 
 const simulator = { openRuntime, loadDemoData, conditions, journey, phoneEvents };
