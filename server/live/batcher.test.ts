@@ -13,6 +13,19 @@ test("commits at once when idle, and what arrives meanwhile as one batch", async
   expect(commit.mock.calls).toEqual([[[1]], [[2, 3]]]);
 });
 
+test("makes fewer, fuller commits under a steady stream", async () => {
+  const { commit, batcher } = setUp();
+  const realTime = jest.spyOn(performance, "now").mockReturnValue(performance.now());
+  const results = [];
+  for (let item = 0; item < 100; item++) {
+    results.push(batcher.add(item));
+    await new Promise(setImmediate);
+  }
+  realTime.mockRestore();
+  await Promise.all(results);
+  expect(commit.mock.calls.map(([items]) => items.length)).toEqual([...Array(40).fill(1), 60]);
+});
+
 test("stops queueing behind a commit that never ends", async () => {
   const batcher = createBatcher(() => new Promise(() => undefined), "failed");
   for (let item = 0; item <= 50_000; item++) batcher.add(item);

@@ -1,6 +1,6 @@
 import { and, desc, eq, gt, gte, sql } from "drizzle-orm";
 import type { NodePgDatabase } from "drizzle-orm/node-postgres";
-import type { RoomStore } from "./store";
+import type { RoomStore, StoredPoint } from "./store";
 import { points, rooms, statuses } from "./tables";
 import { TRAIL_STEP_MS } from "./trail";
 
@@ -40,11 +40,11 @@ export const readRoom = async (
   if (removed) return "room_removed";
   if (name === null) return "not_found";
 
-  const track = await db
-    .select(POINT)
-    .from(points)
-    .where(and(shown, after === undefined ? undefined : gt(points.t, after)))
-    .orderBy(points.t);
+  // The query builder's mapping of rows would double the time that a long track takes.
+  const { rows: track } = await db.execute<StoredPoint>(sql`
+    select t::float8, lat, lon, alt_m as "altM", v_speed_ms as "vSpeedMs" from ${points}
+    where ${and(shown, after === undefined ? undefined : gt(points.t, after))}
+    order by ${points.t}`);
   return { ...details, name, points: track };
 };
 
