@@ -4,7 +4,7 @@ import type { TrackSample } from "../flight/track";
 import { trackPaths } from "../logbook/sketch";
 import { frameBounds, type Framing, type Pixel, projector, type Size } from "../map/mercator";
 
-export type PictureMap = {
+type PictureMap = {
   framing: Framing;
   paths: ReturnType<typeof trackPaths>;
   takeoff: Pixel;

@@ -1,5 +1,5 @@
 /** Reads a JSON array of objects from pieces of text, holding one object at a time. */
-export type JsonObjectReader = {
+type JsonObjectReader = {
   /** The objects that this piece completes. Throws a SyntaxError for any other JSON. */
   read(piece: string): Generator<unknown>;
   isComplete(): boolean;

@@ -8,12 +8,16 @@ import type { Progress } from "../progress";
 import { Refusal } from "../refusal";
 import type { LoggedFix, TrackLog } from "./trackLog";
 
+/** Why a track waits in Review. */
+export type Doubt = "noTakeoff" | "drive" | "cutOff";
+
 /** `first` and `last` are the points at the trim markers. */
 export type FoundFlight = {
   flight: Omit<Flight, "id">;
   points: TrackPoint[];
   first: TrackPoint;
   last: TrackPoint;
+  doubt: Doubt | null;
 };
 
 // Longer than any loss of signal aloft, and shorter than from a morning's flight to the evening's.
@@ -31,18 +35,29 @@ const splitRecordings = (fixes: readonly LoggedFix[]): LoggedFix[][] => {
   return recordings;
 };
 
+const doubtAbout = (
+  found: ReturnType<typeof analyseRecording>,
+  { extent }: TrackLog,
+): Doubt | null => {
+  if (extent === "trimmed") return null;
+  if (found.takeoffAt === null) return "noTakeoff";
+  if (found.isDrive) return "drive";
+  return extent === "cutOff" && !found.touchedDown ? "cutOff" : null;
+};
+
 const toFlight = (fixes: readonly LoggedFix[], log: TrackLog): FoundFlight | null => {
-  const { points, ...found } = analyseRecording(fixes);
+  const found = analyseRecording(fixes);
+  const { points } = found;
   const isTrimmed = log.extent === "trimmed";
   const flown = isTrimmed ? points : trimPoints(points, found.takeoffAt, found.landingAt);
   const [first, last] = [flown[0], flown.at(-1)];
   if (!first || !last || first === last) return null;
 
-  const tookOff = isTrimmed || found.takeoffAt !== null;
+  const doubt = doubtAbout(found, log);
+  const tookOff = doubt !== "noTakeoff";
   const stoppedAt = (points.at(-1) ?? last).t;
-  const landingIsLost = log.extent === "cutOff" && last.t === stoppedAt;
   const flight = {
-    ...blankFlight("", tookOff && !landingIsLost ? "saved" : "review", (points[0] ?? first).t),
+    ...blankFlight("", doubt ? "review" : "saved", (points[0] ?? first).t),
     ...flightFigures(points, first.t, last.t),
     stoppedAt,
     takeoffAt: tookOff ? first.t : null,
@@ -53,10 +68,10 @@ const toFlight = (fixes: readonly LoggedFix[], log: TrackLog): FoundFlight | nul
     landingPlace: log.landingPlace,
     balloonRegistration: log.registration,
   };
-  return { flight, points, first, last };
+  return { flight, points, first, last, doubt };
 };
 
-/** At least one flight, oldest first. One that needs the pilot's eye has the status "review". */
+/** At least one flight, oldest first. Drives and rests count only where nothing else flew. */
 export const findFlights = async (log: TrackLog, progress: Progress): Promise<FoundFlight[]> => {
   const recordings = splitRecordings(log.fixes);
   const found: FoundFlight[] = [];
@@ -65,7 +80,7 @@ export const findFlights = async (log: TrackLog, progress: Progress): Promise<Fo
     const flight = toFlight(fixes, log);
     if (flight) found.push(flight);
   }
-  const flights = found.filter(({ flight }) => flight.takeoffAt !== null);
+  const flights = found.filter(({ doubt }) => doubt === null || doubt === "cutOff");
   if (flights.length > 0) return flights;
   const [longest] = found.sort((a, b) => b.points.length - a.points.length);
   if (!longest) throw new Refusal("This track is too short to be a flight.");

@@ -89,6 +89,21 @@ test("a log of several days gives each flight, in whatever order they are writte
   expectHop(flights[1], START + DAY_MS);
 });
 
+test("a drive is left out of a log that has a flight, and otherwise goes to review", async () => {
+  const stand = { kind: "stand", seconds: 200 };
+  const legs = [stand, { kind: "move", seconds: 300, towardsDeg: 90, speedMs: 20 }, stand];
+  const drive = simulateHop(START - DAY_MS, 0, { legs });
+  expect(await flightsIn(loggerGpx(drive, hop))).toEqual(await flightsIn(gpx));
+  expect(await readTrackFile(pickedFile(loggerGpx(drive)), unwatched)).toMatchObject([
+    { doubt: "drive", flight: { status: "review" } },
+  ]);
+});
+
+test("a logger's mark for an unknown altitude is not an altitude", async () => {
+  const marked = hop.map((fix, second) => (second % 50 < 4 ? { ...fix, altM: 32_767 } : fix));
+  expectHop((await flightsIn(loggerGpx(marked)))[0], START);
+});
+
 test("a cut-off GPX file is kept, and goes to review if its landing is lost", async () => {
   expectHop((await flightsIn(gpx.slice(0, -90)))[0], START);
   expect(await flightsIn(gpx.slice(0, gpx.length / 2))).toMatchObject([{ status: "review" }]);

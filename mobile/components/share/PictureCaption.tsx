@@ -40,7 +40,7 @@ export const PictureCaption = ({ shared, scale }: Props) => {
           font="bold"
           tone="ink"
           numberOfLines={2}
-          style={[styles.fill, { lineHeight: 1.15 * titleSize }]}
+          style={[styles.fill, { lineHeight: 1.15 * titleSize, paddingVertical: 2 * scale }]}
         >
           {title}
         </PictureWords>

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useUnits } from "../../hooks/useUnits";
 import type { ImportResult } from "../../services/transfer/importTracks";
+import { flownAt, flownMs } from "../../services/transfer/sharedFlight";
 import { GAP } from "../../theme/tokens";
 import { formatShortDate } from "../../utils/dates";
 import { ActionButton } from "../ui/ActionButton";
@@ -17,14 +18,19 @@ const ICONS = {
   refused: { name: "alert-circle-outline", tone: "danger", ground: "dangerTint" },
 } as const;
 
+const DOUBTS = {
+  noTakeoff: "No take-off found",
+  drive: "Looks like a drive",
+  cutOff: "The file is cut off before the landing",
+};
+
 const describe = (result: ImportResult, units: Units): string => {
   if (result.outcome === "refused") return result.reason;
-  const { startedAt, takeoffAt, landingAt, distanceM } = result.flight;
-  const date = formatShortDate(takeoffAt ?? startedAt);
+  const { flight } = result;
+  const date = formatShortDate(flownAt(flight));
   if (result.outcome === "alreadyLogged") return `${date} · Already in the logbook`;
-  if (takeoffAt === null || landingAt === null) return `${date} · No take-off found`;
-  if (result.outcome === "toReview") return `${date} · The file is cut off before the landing`;
-  return `${date} · ${formatDuration(landingAt - takeoffAt)} h · ${formatQuantity(distanceM, units.distance)}`;
+  if (result.outcome === "toReview") return `${date} · ${DOUBTS[result.doubt]}`;
+  return `${date} · ${formatDuration(flownMs(flight))} h · ${formatQuantity(flight.distanceM, units.distance)}`;
 };
 
 type Props = { result: ImportResult; onLeave: () => void };

@@ -1,7 +1,7 @@
 import type { Position } from "@crownline/core/flight/track";
 import { Cancelled, type Progress, stretch } from "@crownline/core/formats/progress";
 import { Refusal } from "@crownline/core/formats/refusal";
-import type { FoundFlight } from "@crownline/core/formats/track/findFlights";
+import type { Doubt, FoundFlight } from "@crownline/core/formats/track/findFlights";
 import { readTrackFile } from "@crownline/core/formats/track/readTrackFile";
 import { type NamedPlace, namesNear } from "@crownline/core/logbook/places";
 import type { Balloon } from "@crownline/core/records/balloon";
@@ -15,7 +15,8 @@ import { addFlightUnlessLogged } from "../storage/transferredFlights";
 type Needs = Pick<Foundation, "database" | "newId" | "crashReports">;
 
 export type ImportResult = { fileName: string } & (
-  | { outcome: "added" | "toReview" | "alreadyLogged"; flight: Flight }
+  | { outcome: "added" | "alreadyLogged"; flight: Flight }
+  | { outcome: "toReview"; flight: Flight; doubt: Doubt }
   | { outcome: "refused"; reason: string }
 );
 
@@ -68,8 +69,9 @@ export const importTracks = async (
         const notes = `Imported from ${fileName}`;
         const flight = { ...recognise(found, balloons, places), id: newId(), notes };
         const isNew = await addFlightUnlessLogged(database, flight, found.points);
-        const outcome = flight.status === "saved" ? "added" : "toReview";
-        results.push({ fileName, flight, outcome: isNew ? outcome : "alreadyLogged" });
+        const { doubt } = found;
+        if (isNew && doubt) results.push({ fileName, flight, outcome: "toReview", doubt });
+        else results.push({ fileName, flight, outcome: isNew ? "added" : "alreadyLogged" });
       }
     } catch (error) {
       results.push({ fileName, outcome: "refused", reason: reasonFor(error) });
