@@ -30,7 +30,11 @@ const parseWithAnyPrefix = (text: string): Element | null => {
     return parse(text);
   } catch (error) {
     if (!String(error).includes("NamespaceError")) throw error;
-    return parse(text, text.match(/\b(?!xml(ns)?:)[\w-]{1,40}(?=:\w)/g) ?? []);
+    const uses = new Set(text.match(/[<\s](?!xml(ns)?:)[\w-]+(?=:\w)/g));
+    return parse(
+      text,
+      Array.from(uses, (use) => use.slice(1)),
+    );
   }
 };
 

@@ -80,6 +80,17 @@ test("a full disk is shown and reported, and no overlay is added", async ({ open
   expect(JSON.stringify(await pilot.phoneEvents())).toContain("import");
 });
 
+test("a switch that cannot be saved goes back, and says so", async ({ openPilot }) => {
+  const pilot = await openPilot({ path: "/overlays" });
+  const shown = pilot.page.getByRole("switch", { name: "Local hazards" });
+  await chooseOverlayFile(pilot);
+  await expect(shown).toBeChecked();
+  await pilot.set({ storageFull: true });
+  await shown.click();
+  await expect(pilot.page.getByText("could not be saved")).toBeVisible();
+  await expect(shown).toBeChecked();
+});
+
 test("the map gets only part of a national file, and says so", async ({ openPilot }) => {
   const pilot = await openPilot({ path: "/overlays" });
   await chooseOverlayFile(pilot, "National.kml", manySmallShapes());
