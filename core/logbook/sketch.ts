@@ -27,10 +27,10 @@ export const trackPaths = (
 };
 
 const INSET = 9;
-// Any closer, and a tethered flight's GPS noise would fill the picture.
-const MAX_ZOOM = 13;
+// Any closer, and the picture would be a tethered flight's GPS noise.
+const MAX_ZOOM = 15;
 
-/** Fits a track into a square thumbnail. */
+/** Fits a track into a square thumbnail. Null when it went nowhere. */
 export const sketchTrack = (
   track: readonly TrackSample[],
   side: number,
@@ -40,5 +40,6 @@ export const sketchTrack = (
   if (!bounds) return null;
   const room = side - 2 * INSET;
   const framing = frameBounds(bounds, { width: room, height: room }, MAX_ZOOM);
+  if (framing.zoom === MAX_ZOOM) return null;
   return trackPaths(track, projector(framing, { width: side, height: side }), bandHeightM);
 };

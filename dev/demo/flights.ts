@@ -86,13 +86,13 @@ export const seedFlights = async (
   const logbook = Array.from({ length: count }, (_, index) => {
     const { uniform } = seededRandom(1000 + index);
     const route = (routes[index % DISTINCT_TRACKS] ??= flyRoute(index));
-    const daysAgo = 1 + index + Math.round((days - count) * (index / count) ** 1.6);
+    const daysAgo = 1 + Math.floor((index + (index === 0 ? 0 : uniform() / 2)) * (days / count));
     const day = new Date(clock.now() - daysAgo * DAY_MS).setUTCHours(12, 0, 0, 0);
     const { sunrise, sunset } = sunTimes(day, route.site);
     const margin = Math.round(10 + 25 * uniform()) * MINUTE_MS;
     const startedAt =
       uniform() < 0.6 ? (sunrise ?? day) + margin : (sunset ?? day) - margin - route.landingAt;
-    const balloon = pick(DEMO_BALLOONS, uniform());
+    const balloon = pick(DEMO_BALLOONS, index === 0 ? 0 : uniform() ** 1.5);
     const flight: Flight = {
       ...blankFlight(`demo-${index}`, "saved", startedAt),
       ...route.figures,

@@ -13,7 +13,7 @@ export const demoTrack = (launch: FlightPlan["launch"], seed: number): TrackPoin
   const { uniform } = seededRandom(seed);
   const between = (low: number, high: number) => low + (high - low) * uniform();
 
-  const ceilingM = between(300, 850);
+  const ceilingM = between(280, 620);
   const [surfaceDeg, veerDeg, surfaceMs] = [between(0, 360), between(-60, 130), between(1.6, 3.2)];
   const winds = Array.from({ length: Math.ceil(ceilingM / LAYER_M) }, (_, layer) => {
     const height = (layer * LAYER_M) / ceilingM;

@@ -45,7 +45,7 @@ export const AltitudeProfile = ({ track, height, flown, children }: Props) => {
     const coloured = (
       <Svg {...size}>
         <Path d={profile.area} fill={palette.tint} />
-        <BandedLine line={profile.line} bands={profile.bands} />
+        <BandedLine line={profile.line} bands={profile.bands} outline={palette.ink} />
       </Svg>
     );
     return { profile, grey, coloured, width: size.width };

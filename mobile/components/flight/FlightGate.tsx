@@ -2,9 +2,9 @@ import type { TrackPoint } from "@crownline/core/flight/track";
 import type { Flight } from "@crownline/core/records/flight";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useFliesAgain } from "../../hooks/useFliesAgain";
 import { useFlight } from "../../hooks/useFlight";
 import { useFlightPoints } from "../../hooks/useFlightPoints";
-import { useRecording } from "../../hooks/useRecording";
 import { ActionButton } from "../ui/ActionButton";
 import { Loaded } from "../ui/Loaded";
 import { Screen } from "../ui/Screen";
@@ -23,9 +23,9 @@ export const FlightGate = ({ title, status = "saved", children }: Props) => {
   const { id } = useLocalSearchParams<{ id: string }>();
   const flight = useFlight(id);
   const points = useFlightPoints(id);
-  const isRecording = useRecording((now) => now?.flightId === id && now.phase !== "watching");
+  const fliesAgain = useFliesAgain(id);
 
-  if (isRecording) return <Redirect href="/map" />;
+  if (fliesAgain) return <Redirect href="/map" />;
   if (flight.data && (flight.data.status === "saved") !== (status === "saved")) {
     return <Redirect href={status === "saved" ? `/flights/${id}/review` : `/flights/${id}`} />;
   }

@@ -7,6 +7,7 @@ import { Card } from "../ui/Card";
 import { Columns } from "../ui/Columns";
 import { Figure } from "../ui/Figure";
 import { AltitudeProfile } from "./AltitudeProfile";
+import { BandScale } from "./BandScale";
 
 type Props = { flight: Flight; track: readonly TrackPoint[] };
 
@@ -16,6 +17,7 @@ export const TrackCard = ({ flight, track }: Props) => {
   return (
     <Card>
       <AltitudeProfile track={track} height={96} />
+      <BandScale track={track} />
       <Columns>
         <Figure
           label="Max climb"

@@ -15,7 +15,7 @@ const SIDE = 64;
 type Props = { flightId: string };
 
 export const TrackThumbnail = ({ flightId }: Props) => {
-  const { tint } = usePalette();
+  const { tint, ink } = usePalette();
   const { bandHeightM } = useSettings();
   const outline = useOutline(flightId).data;
   const picture = useMemo(() => {
@@ -24,10 +24,10 @@ export const TrackThumbnail = ({ flightId }: Props) => {
     if (!sketch) return <Icon name="airballoon-outline" size={30} />;
     return (
       <Svg width={SIDE} height={SIDE}>
-        <BandedLine {...sketch} />
+        <BandedLine {...sketch} outline={ink} />
       </Svg>
     );
-  }, [outline, bandHeightM]);
+  }, [outline, bandHeightM, ink]);
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: tint }]}>
       {picture}

@@ -4,6 +4,7 @@ import { describeKind, dotted, PILOT_FUNCTION_NAMES } from "@crownline/core/logb
 import { PILOT_FUNCTIONS } from "@crownline/core/records/flight";
 import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import { FieldNote } from "../form/FieldNote";
 import { SelectField } from "../form/SelectField";
 import { StepperField } from "../form/StepperField";
@@ -14,7 +15,6 @@ import { ListRow } from "../ui/ListRow";
 import { type FlightControl, hasTrack } from "./flightFields";
 import { PlaceField } from "./PlaceField";
 import { TimeFields } from "./TimeFields";
-import { View } from "react-native";
 
 const FUNCTION_OPTIONS = PILOT_FUNCTIONS.map((value) => ({
   value,
@@ -41,7 +41,7 @@ export const LicenceCard = ({ control, points }: Props) => {
   );
 
   return (
-    <Card>
+    <Card style={[styles.card, !unfolded && styles.folded]}>
       <ListRow
         title="Licence details"
         detail={unfolded ? undefined : summary}
@@ -74,3 +74,8 @@ export const LicenceCard = ({ control, points }: Props) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 8 },
+  folded: { paddingBottom: 10 },
+});

@@ -1,29 +1,20 @@
 import type { Flight } from "@crownline/core/records/flight";
 import { useRecording } from "../../hooks/useRecording";
-import { useWatched } from "../../hooks/useWatched";
-import { useRuntime } from "../../providers/RuntimeProvider";
+import { UnsentLandingNotice } from "../flight/UnsentLandingNotice";
 import { Notice } from "../ui/Notice";
 
 type Props = { flight: Flight; isTracked: boolean };
 
 export const ReviewNotices = ({ flight, isTracked }: Props) => {
   const isWatched = useRecording((recording) => recording?.flightId === flight.id);
-  const owesLastPosition = useWatched(useRuntime().live.state, (live) => live.owesLastPosition);
   return (
     <>
-      {owesLastPosition && (
-        <Notice
-          kind="warning"
-          icon="signal-off"
-          title="Your crew does not have your landing position yet"
-          detail="Keep Crownline open. It is sent as soon as there is signal."
-        />
-      )}
+      <UnsentLandingNotice />
       {isWatched && (
         <Notice
           icon="eye-outline"
           title="Watching for another take-off"
-          detail="If you fly again before you save, this flight goes on."
+          detail="Until you save, this flight can go on."
         />
       )}
       {!isTracked && (

@@ -3,7 +3,7 @@ import { FlightReview } from "../../../components/review/FlightReview";
 
 const ReviewFlight = () => (
   <FlightGate title="Review flight" status="review">
-    {(flight, points) => <FlightReview flight={flight} points={points} />}
+    {(flight, points) => <FlightReview key={flight.stoppedAt} flight={flight} points={points} />}
   </FlightGate>
 );
 
