@@ -42,8 +42,14 @@ export const fieldCells = ([west, south, east, north]: Bounds): Position[] | nul
   while (rowStep <= WIDEST_ROW_STEP) {
     const rows = multiplesWithin(Math.max(south, -90), Math.min(north, 90), rowStep);
     const columns = multiplesWithin(west, east, columnStep);
-    if (rows.length * columns.length <= MAX_FIELD_PLACES) {
-      return rows.flatMap((row) => columns.map((column) => cellOf(row, column)));
+    const count = rows.length * columns.length;
+    if (count <= 2 * MAX_FIELD_PLACES) {
+      // Too many are halved like the squares of a chessboard.
+      const isKept = (row: number, column: number) =>
+        count <= MAX_FIELD_PLACES || (row / rowStep + column / columnStep) % 2 === 0;
+      return rows.flatMap((row) =>
+        columns.filter((column) => isKept(row, column)).map((column) => cellOf(row, column)),
+      );
     }
     if (columnStep * columnWidth < rowStep) columnStep *= 2;
     else rowStep *= 2;

@@ -14,7 +14,7 @@ test("load calculator", async ({ openPilot }) => {
   await button("Fill in from the forecast").click();
   await page.getByText("Corrected from").waitFor();
   await shoot(page, "load-from-forecast");
-  await typeLoad(pilot, { Ceiling: "3,500" });
+  await typeLoad(pilot, { Ceiling: "3,500", "Air aloft": "4" });
   await button("Save to a flight").scrollIntoViewIfNeeded();
   await shoot(page, "load-too-heavy");
   await button("Save to a flight").click();

@@ -17,11 +17,11 @@ test("weather", async ({ openPilot }) => {
 });
 
 test("weather that cannot be shown", async ({ openPilot }) => {
-  const pilot = await openPilot({ path: "/weather", conditions: { permission: "denied" } });
+  const pilot = await openPilot({ path: "/weather", conditions: { permissionAsked: false } });
   const { page, button } = pilot;
   await shoot(page, "weather-no-location");
   await failForecasts(page);
-  await pilot.set({ permission: "always" });
+  await button("Use my position").click();
   await button("Try again").waitFor();
   await shoot(page, "weather-failed");
   await putLevelBelowGround(page, "925hPa");

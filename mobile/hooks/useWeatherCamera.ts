@@ -3,26 +3,25 @@ import { useMemo, useState } from "react";
 import type { MapCamera } from "../types/map";
 import { showProblem } from "../utils/toasts";
 import { useCurrentPosition } from "./useCurrentPosition";
-import { useLatestFlight } from "./useLatestFlight";
+import { useLastWeatherPlace } from "./useLastWeatherPlace";
 import { useLocatePilot } from "./useLocatePilot";
 
 /** About a flight's length in every direction. */
 const SITE_ZOOM = 10;
 const WORLD: MapCamera = { centre: { lat: 35, lon: 0 }, zoom: 2 };
 
-/** Opens on the pilot, or else on their last launch site, or else on the world. Null until known. */
+/** Opens on the pilot, or else on their last place, or else on the world. Null until known. */
 export const useWeatherCamera = () => {
   const position = useCurrentPosition();
-  const lastFlight = useLatestFlight("saved");
+  const lastPlace = useLastWeatherPlace();
   const locatePilot = useLocatePilot();
   const [chosen, setChosen] = useState<MapCamera | null>(null);
 
   const opening = useMemo((): MapCamera | null => {
     if (position.data) return { centre: position.data, zoom: SITE_ZOOM };
-    if (lastFlight.isPending) return null;
-    const launch = lastFlight.data?.outline[0];
-    return launch ? { centre: { lat: launch[0], lon: launch[1] }, zoom: SITE_ZOOM } : WORLD;
-  }, [position.data, lastFlight.isPending, lastFlight.data]);
+    if (lastPlace.isPending) return null;
+    return lastPlace.data ? { centre: lastPlace.data, zoom: SITE_ZOOM } : WORLD;
+  }, [position.data, lastPlace.isPending, lastPlace.data]);
   const camera = chosen ?? opening;
 
   return {

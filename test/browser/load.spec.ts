@@ -63,9 +63,9 @@ test("the draft survives a restart and a change of units, and guards its balloon
   await button("Delete balloon").click();
   await expect(page.getByRole("alertdialog")).toContainText(/load/);
   await button("Delete").click();
-  await button("Back").click();
-  await button("Load").click();
   await expect(page.getByRole("heading", { name: "No balloons yet" })).toBeVisible();
+  await pilot.open("/load");
+  await expect(page.getByText("add yours first")).toBeVisible();
 });
 
 test("one tap fills in the forecast, once the field's elevation is known", async ({

@@ -4,7 +4,6 @@ import type { LoadDraft } from "@crownline/core/records/load";
 import { type Control, useController } from "react-hook-form";
 import { useUnits } from "../../hooks/useUnits";
 import { NumberField } from "../form/NumberField";
-import { Columns } from "../ui/Columns";
 import { Segments } from "../ui/Segments";
 import { FIELD_LABELS } from "./reckon";
 
@@ -16,29 +15,20 @@ const PRESSURE_KINDS = [
 type Props = { control: Control<LoadDraft> };
 
 export const AirFields = ({ control }: Props) => {
-  const { altitude, temperature, pressure } = useUnits();
+  const { temperature, pressure } = useUnits();
   const {
     field: { value: kind, onChange: chooseKind },
   } = useController({ control, name: "pressureKind" });
   const name = kind === "qnh" ? "qnhHpa" : "fieldPressureHpa";
   return (
     <>
-      <Columns>
-        <NumberField
-          control={control}
-          name="elevationM"
-          label={FIELD_LABELS.elevationM}
-          unit={altitude}
-          signed
-        />
-        <NumberField
-          control={control}
-          name="ambientTempC"
-          label={FIELD_LABELS.ambientTempC}
-          unit={temperature}
-          signed
-        />
-      </Columns>
+      <NumberField
+        control={control}
+        name="ambientTempC"
+        label={FIELD_LABELS.ambientTempC}
+        unit={temperature}
+        signed
+      />
       <Segments
         label="Kind of pressure"
         options={PRESSURE_KINDS}

@@ -1,4 +1,4 @@
-import { formatAge, formatQuantity } from "@crownline/core/display/figures";
+import { formatQuantity } from "@crownline/core/display/figures";
 import type { LoadDraft } from "@crownline/core/records/load";
 import { MINUTE_MS } from "@crownline/core/time";
 import { type UseFormReturn, useWatch } from "react-hook-form";
@@ -10,6 +10,7 @@ import type { Launch } from "../../services/forecast/forecastAir";
 import { formatDay, formatTime } from "../../utils/dates";
 import { FieldNote } from "../form/FieldNote";
 import { ActionButton } from "../ui/ActionButton";
+import { describeAge } from "../weather/Provenance";
 
 type Props = { form: UseFormReturn<LoadDraft>; launch: Launch | undefined; onFilled: () => void };
 
@@ -45,7 +46,7 @@ export const ForecastFill = ({
   const describe = () => {
     if (air?.tempC === tempC && air.qnhHpa === qnhHpa && fieldM === elevationM) {
       const moved = `${formatQuantity(air.forecastM, altitude)} to your field at ${formatQuantity(fieldM, altitude)}`;
-      return `For ${formatTime(air.t)}, fetched ${formatAge(now - air.fetchedAt)} ago. Corrected from the forecast's ground at ${moved}.`;
+      return `For ${formatTime(air.t)}, fetched ${describeAge(air, now)}. Corrected from the forecast's ground at ${moved}.`;
     }
     return launch
       ? `For the place chosen in Weather, ${formatDay(launch.t)} at ${formatTime(launch.t)}`

@@ -13,6 +13,7 @@ import type { Launch } from "../../services/forecast/forecastAir";
 import { usePalette } from "../../theme/palette";
 import { COLUMN, GUTTER, SHADOW } from "../../theme/tokens";
 import { askToConfirm } from "../../utils/confirm";
+import { NumberField } from "../form/NumberField";
 import { SelectField } from "../form/SelectField";
 import { ActionButton } from "../ui/ActionButton";
 import { Card } from "../ui/Card";
@@ -89,6 +90,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
 
   const reckoning = reckon(draft, rules, balloons);
   const { load } = reckoning;
+  const qnhAssumed = draft.pressureKind === "qnh" && draft.qnhHpa === null;
 
   return (
     <Screen
@@ -110,7 +112,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
               verdict={verdictOnDraft(reckoning, units, airIsOld)}
             />
             <Words kind="fine" tone="muted" centred maxFontSizeMultiplier={1.25}>
-              An estimate. The flight manual governs.
+              {`${load && qnhAssumed ? "Standard QNH assumed" : "An estimate"}. The flight manual governs.`}
             </Words>
           </View>
         </View>
@@ -136,8 +138,15 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
             detail: registration,
           }))}
         />
-        <AirFields control={control} />
+        <NumberField
+          control={control}
+          name="elevationM"
+          label={FIELD_LABELS.elevationM}
+          unit={units.altitude}
+          signed
+        />
         <ForecastFill form={form} launch={launch} onFilled={confirmAir} />
+        <AirFields control={control} />
       </Card>
       <SectionTitle>On board</SectionTitle>
       <Card>

@@ -16,8 +16,20 @@ export const WeightFields = ({ control }: Props) => {
   return (
     <>
       <Columns>
-        <NumberField control={control} name="fuelKg" label={FIELD_LABELS.fuelKg} unit={mass} />
-        <NumberField control={control} name="pilotKg" label={FIELD_LABELS.pilotKg} unit={mass} />
+        <NumberField
+          control={control}
+          name="fuelKg"
+          label={FIELD_LABELS.fuelKg}
+          unit={mass}
+          hint="With its tanks"
+        />
+        <NumberField
+          control={control}
+          name="pilotKg"
+          label={FIELD_LABELS.pilotKg}
+          unit={mass}
+          hint="With any loose kit"
+        />
       </Columns>
       {fields.map(({ id }, index) => (
         <View key={id} style={styles.passenger}>

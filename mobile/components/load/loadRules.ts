@@ -9,7 +9,7 @@ import { optionalQuantity, requiredQuantity } from "../../utils/fieldRules";
 const AIR_TEMP_C = { min: -60, max: 55 };
 const ELEVATION_M = { min: -450, max: 5000 };
 const CEILING_M = { min: -450, max: 11_000 };
-const QNH_HPA = { min: 930, max: 1070 };
+const QNH_HPA = { min: 930, max: 1060 };
 const FIELD_PRESSURE_HPA = { min: 500, max: 1100 };
 const FUEL_KG = { min: 1, max: 3000 };
 const PERSON_KG = { min: 1, max: 400 };

@@ -90,7 +90,7 @@ test.each([
   ["Check: Ceiling", { ...atElevation(900), ceilingM: 500 }],
   ["Check: Ceiling", { ...atElevation(900), ceilingM: NaN }],
   ["Next: Ceiling", { tempAloftC: 5 }],
-  ["Check: Fuel with tanks", { fuelKg: 0 }],
+  ["Check: Fuel", { fuelKg: 0 }],
   ["Next: Passenger weights", { passengers: [{ weightKg: null }] }],
   ["Check: Passenger weights", { passengers: [{ weightKg: -70 }] }],
 ])("%s, and no margin, for %j", (title, ...changes) => {

@@ -19,7 +19,7 @@ export const FIELD_LABELS = {
   ambientTempC: "Temperature",
   qnhHpa: "QNH",
   fieldPressureHpa: "Pressure at the field",
-  fuelKg: "Fuel with tanks",
+  fuelKg: "Fuel",
   pilotKg: "Pilot",
   passengers: "Passenger weights",
   ceilingM: "Ceiling",

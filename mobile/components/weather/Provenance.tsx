@@ -4,7 +4,7 @@ import { MINUTE_MS } from "@crownline/core/time";
 import { StyleSheet, View } from "react-native";
 import { Words } from "../ui/Words";
 
-export const describeAge = ({ fetchedAt }: Forecast, now: number): string => {
+export const describeAge = ({ fetchedAt }: Pick<Forecast, "fetchedAt">, now: number): string => {
   const ageMs = now - Date.parse(fetchedAt);
   return ageMs < MINUTE_MS ? "just now" : `${formatAge(ageMs)} ago`;
 };

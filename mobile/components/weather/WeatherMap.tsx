@@ -8,6 +8,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useForecast } from "../../hooks/useForecast";
+import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useNow } from "../../hooks/useNow";
 import { useSettled } from "../../hooks/useSettled";
 import { useUnits } from "../../hooks/useUnits";
@@ -19,8 +20,10 @@ import type { MapViewport } from "../../types/map";
 import { formatDay, formatTime } from "../../utils/dates";
 import { launchParams } from "../../utils/launchParams";
 import { BaseMap } from "../map/BaseMap";
+import { ActionButton } from "../ui/ActionButton";
 import { Icon } from "../ui/Icon";
 import { IconAction } from "../ui/IconAction";
+import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { Segments } from "../ui/Segments";
 import { Words } from "../ui/Words";
@@ -40,6 +43,7 @@ const MAP_REST_MS = 500;
 export const WeatherMap = () => {
   const palette = usePalette();
   const units = useUnits();
+  const access = useLocationAccess();
   const { bottom } = useSafeAreaInsets();
   const now = useNow(MINUTE_MS / 2);
   const { camera, locating, located, keepView, zoomInOn, goToPilot } = useWeatherCamera();
@@ -55,7 +59,7 @@ export const WeatherMap = () => {
   const spotCell = view && cells && cellAt(view.centre);
   const spot = useForecast(spotCell);
   // On a weak signal the one small forecast comes first, and the arrows after it.
-  const field = useWindField(cells ?? [], !spot.busy && !spot.error);
+  const { field, fieldFailed } = useWindField(cells ?? [], !spot.busy && !spot.error);
   const markers = useMemo(
     () => windMarkers(field ?? [], { t, level, units }),
     [field, t, level, units],
@@ -113,14 +117,26 @@ export const WeatherMap = () => {
           />
         )}
         {spotCell && <Crosshair />}
+        {access === "notAsked" && (
+          <ActionButton
+            label="Use my position"
+            icon="crosshairs-gps"
+            look="raised"
+            onPress={goToPilot}
+            style={styles.invitation}
+          />
+        )}
         <View style={styles.overMap}>
           <View style={[styles.time, { backgroundColor: palette.card }]}>
-            <Words kind="strong">{t === from ? "Now" : formatDay(t)}</Words>
+            <Words kind="strong">{t === from ? "This hour" : formatDay(t)}</Words>
             <Words kind="figure" tone="primary">
               {formatTime(t)}
             </Words>
           </View>
           {spotCell && <CachedNotice state={spot} cell={spotCell} now={now} style={SHADOW} />}
+          {fieldFailed && (
+            <Notice kind="warning" title="Could not update the arrows yet" style={SHADOW} />
+          )}
         </View>
       </View>
       <View style={[SHADOW, { backgroundColor: palette.card, paddingBottom: bottom + 8 }]}>
@@ -157,5 +173,6 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADIUS.control,
   },
+  invitation: { position: "absolute", bottom: 28, alignSelf: "center" },
   panel: { ...COLUMN, paddingHorizontal: GAP, paddingTop: 6, gap: 4 },
 });

@@ -12,7 +12,7 @@ import { describeWind, towardsDeg } from "./windWords";
 
 const SIZE = { width: 60, height: 60 };
 const MIDDLE = { x: 0.5, y: 0.5 };
-const NORTH_ARROW = "M30 2 39 16H32.5V56H27.5V16H21Z";
+const NORTH_ARROW = "M30 1.5 41 15H34V57L30 54 26 57V15H19Z";
 
 // The map is light whatever the theme.
 const { card, ink, primary } = LIGHT_PALETTE;
@@ -21,7 +21,7 @@ type Props = { speed: string; degrees: number };
 
 const WindArrow = ({ speed, degrees }: Props) => (
   <View style={styles.face}>
-    <Svg {...SIZE} style={StyleSheet.absoluteFill}>
+    <Svg {...SIZE}>
       <Path
         d={NORTH_ARROW}
         transform={`rotate(${degrees} 30 30)`}
@@ -30,7 +30,7 @@ const WindArrow = ({ speed, degrees }: Props) => (
         strokeWidth={1.5}
         strokeLinejoin="round"
       />
-      <Circle cx={30} cy={30} r={12.5} fill={card} stroke={primary} strokeWidth={2} />
+      <Circle cx={30} cy={30} r={12} fill={card} stroke={primary} strokeWidth={2.5} />
     </Svg>
     <Words kind="figure" allowFontScaling={false} style={styles.speed}>
       {speed}
@@ -61,5 +61,5 @@ export const windMarkers = (
 
 const styles = StyleSheet.create({
   face: { ...SIZE, alignItems: "center", justifyContent: "center" },
-  speed: { fontSize: 15, color: ink },
+  speed: { position: "absolute", fontSize: 15, color: ink },
 });

@@ -1,7 +1,11 @@
-import { formatDirection, formatQuantity } from "@crownline/core/display/figures";
+import { formatDirection, formatQuantity, NO_FIGURE } from "@crownline/core/display/figures";
 import type { Units } from "@crownline/core/display/units";
-import type { ForecastHour, ForecastWind, WindLevel } from "@crownline/core/protocol/forecast";
-import { HEIGHT_ABOVE_GROUND_M } from "@crownline/core/protocol/forecast";
+import {
+  type ForecastHour,
+  type ForecastWind,
+  HEIGHT_ABOVE_GROUND_M,
+  type WindLevel,
+} from "@crownline/core/protocol/forecast";
 
 /** Where a balloon in this wind goes. */
 export const towardsDeg = ({ fromDeg }: ForecastWind): number => (fromDeg + 180) % 360;
@@ -12,17 +16,18 @@ export const nameLevel = (level: WindLevel, { altitude }: Units): string => {
   return heightM ? formatQuantity(heightM, altitude) : level.replace("hPa", " hPa");
 };
 
-export const whyNoWind = (level: WindLevel, hour: ForecastHour | undefined): string =>
-  hour?.belowGround.includes(level) ? "below ground" : "no data";
+export const whyNoWind = (level: WindLevel, hour: ForecastHour): string =>
+  hour.belowGround.includes(level) ? "below ground" : "no data";
 
-/** "above ground", or a pressure level's altitude in that hour. */
+/** "AGL", or a pressure level's altitude in that hour. */
 export const placeLevel = (
   level: WindLevel,
   hour: ForecastHour | undefined,
   { altitude }: Units,
 ): string => {
-  if (level in HEIGHT_ABOVE_GROUND_M) return "above ground";
-  const wind = hour?.winds[level];
+  if (level in HEIGHT_ABOVE_GROUND_M) return "AGL";
+  if (!hour) return NO_FIGURE;
+  const wind = hour.winds[level];
   return wind ? formatQuantity(wind.altM, altitude) : whyNoWind(level, hour);
 };
 

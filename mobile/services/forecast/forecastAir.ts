@@ -32,7 +32,7 @@ export const forecastAir = async (
   return {
     ...air,
     t: Date.parse(hour.t),
-    fetchedAt: Date.parse(forecast.fetchedAt),
+    fetchedAt: forecast.fetchedAt,
     forecastM: forecast.elevationM,
   };
 };

@@ -39,6 +39,12 @@ const listPlaces = (database: Database, now: number): Promise<Position[]> =>
       .orderBy(desc(forecastCache.fetchedAt)),
   );
 
+/** Roughly where the pilot last looked at the weather. */
+export const findLastForecastPlace = async (
+  database: Database,
+  now: number,
+): Promise<Position | null> => (await listPlaces(database, now))[0] ?? null;
+
 /** The cell's own forecast, or else the nearest one close by. */
 export const findForecastNear = async (
   database: Database,

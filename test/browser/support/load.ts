@@ -32,7 +32,7 @@ export const typeCheck3 = async (pilot: Pilot) => {
   await pilot.page.getByRole("radio", { name: "Field pressure" }).click();
   await typeLoad(
     pilot,
-    { Temperature: "15", "Pressure at the field": "1013", "Fuel with tanks": "60", Pilot: "85" },
+    { Temperature: "15", "Pressure at the field": "1013", Fuel: "60", Pilot: "85" },
     ["70", "65", "80"],
   );
 };
