@@ -1,7 +1,7 @@
 import type { Position } from "@crownline/core/flight/track";
 import { HOUR_MS } from "@crownline/core/time";
 import { HOURS_AHEAD } from "@crownline/core/weather/hours";
-import Slider from "@react-native-community/slider";
+import Slider, { type SliderRef } from "@react-native-community/slider";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../theme/palette";
@@ -19,7 +19,7 @@ type Props = { from: number; t: number; place: Position | null; onChange: (t: nu
 export const TimeSlider = ({ from, t, place, onChange }: Props) => {
   const palette = usePalette();
   // In a browser, a slider with no ref of its own can lose track of where it lies on the page.
-  const slider = useRef(null);
+  const slider = useRef<Slider & SliderRef>(null!);
   const to = from + HOURS_AHEAD * HOUR_MS;
   const step = FIRST_STEP + (t - from) / HOUR_MS;
   return (
