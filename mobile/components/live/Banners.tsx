@@ -1,10 +1,9 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useLiveState } from "../../hooks/useLiveState";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import type { Recording } from "../../services/recorder/types";
 import { SHADOW } from "../../theme/tokens";
-import { canRecord, FOREGROUND_WARNING, LocationNotice } from "../preflight/LocationNotice";
-import { ActionButton } from "../ui/ActionButton";
+import { canRecord, LocationNotice } from "../preflight/LocationNotice";
 import { Notice } from "../ui/Notice";
 
 const GPS_WEAK = { kind: "warning", icon: "crosshairs-question", title: "GPS weak" } as const;
@@ -29,7 +28,6 @@ type Props = Pick<Recording, "gps" | "storageFailing">;
 const FlightBanners = ({ gps, storageFailing }: Props) => {
   const { connection } = useLiveState();
   const access = useLocationAccess();
-  const [warned, setWarned] = useState(false);
   const gpsNotice = GPS_NOTICES[gps];
   return (
     <>
@@ -54,11 +52,6 @@ const FlightBanners = ({ gps, storageFailing }: Props) => {
           title="Offline – live sharing paused"
           style={SHADOW}
         />
-      )}
-      {access === "foreground" && !warned && (
-        <Notice {...FOREGROUND_WARNING} style={SHADOW}>
-          <ActionButton label="Understood" look="raised" onPress={() => setWarned(true)} />
-        </Notice>
       )}
     </>
   );

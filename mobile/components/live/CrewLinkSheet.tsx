@@ -1,17 +1,18 @@
 import { formatNumber } from "@crownline/core/display/figures";
 import { setStringAsync } from "expo-clipboard";
-import { StyleSheet, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { useLiveState } from "../../hooks/useLiveState";
 import { useShareWithCrew } from "../../hooks/useShareWithCrew";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import type { LiveState } from "../../services/live/types";
-import { RADIUS } from "../../theme/tokens";
+import { RADIUS, TARGET } from "../../theme/tokens";
 import { showDone, showProblem } from "../../utils/toasts";
 import { ActionButton } from "../ui/ActionButton";
 import { Columns } from "../ui/Columns";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
+import { Touchable } from "../ui/Touchable";
 import { Words } from "../ui/Words";
 import { RemoveTrackAction } from "./RemoveTrackAction";
 
@@ -47,9 +48,15 @@ export const CrewLinkSheet = ({ flightId, onClose }: Props) => {
           <View accessible role="img" aria-label="QR code of the crew link" style={styles.code}>
             <QRCode value={crewUrl} size={QR_SIZE} quietZone={QR_SIZE / 10} />
           </View>
-          <Words kind="small" tone="muted" centred selectable>
-            {crewUrl}
-          </Words>
+          <Touchable
+            role="link"
+            onPress={() => void Linking.openURL(crewUrl).catch(explainFailure)}
+            style={styles.link}
+          >
+            <Words kind="small" tone="primary" centred style={styles.address}>
+              {crewUrl}
+            </Words>
+          </Touchable>
           <Columns>
             <ActionButton
               label="Share link"
@@ -78,4 +85,6 @@ export const CrewLinkSheet = ({ flightId, onClose }: Props) => {
 
 const styles = StyleSheet.create({
   code: { alignSelf: "center", borderRadius: RADIUS.control, overflow: "hidden" },
+  link: { justifyContent: "center", minHeight: TARGET.flight, marginVertical: -8 },
+  address: { textDecorationLine: "underline" },
 });

@@ -5,6 +5,7 @@ import { useStopFlight } from "../../hooks/useStopFlight";
 import { ActionButton } from "../ui/ActionButton";
 import { Columns } from "../ui/Columns";
 import { CrewLinkSheet } from "./CrewLinkSheet";
+import { ForegroundWarning } from "./ForegroundWarning";
 import { HoldToStop } from "./HoldToStop";
 import { MAP_GAP } from "./layout";
 
@@ -16,6 +17,7 @@ const Actions = ({ flightId }: Props) => {
   const [linkShown, setLinkShown] = useState(false);
   return (
     <>
+      <ForegroundWarning />
       <Columns style={styles.row}>
         <ActionButton
           label={

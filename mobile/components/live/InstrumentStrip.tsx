@@ -51,7 +51,7 @@ export const InstrumentStrip = ({ recording }: Props) => {
         />
         <Figure label="Heading" value={heading} size={SMALL} tone="ink" />
         <Figure
-          label={takeoffAt === null ? "Elapsed" : "Elapsed aloft"}
+          label="Elapsed"
           value={formatStopwatch((landingAt ?? now) - (takeoffAt ?? startedAt))}
           size={SMALL}
           tone="ink"

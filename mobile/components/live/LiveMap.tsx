@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBaseLayers } from "../../hooks/useBaseLayers";
 import { useFollowCamera } from "../../hooks/useFollowCamera";
+import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useOverlayRequest } from "../../hooks/useOverlayRequest";
 import { useOwnPosition } from "../../hooks/useOwnPosition";
 import { useReviewAfterStop } from "../../hooks/useReviewAfterStop";
@@ -17,6 +18,7 @@ import { COLUMN } from "../../theme/tokens";
 import { ShapeCard } from "../overlays/ShapeCard";
 import type { TappedShape } from "../overlays/tappedShape";
 import { useOverlayShapes } from "../overlays/useOverlayShapes";
+import { canRecord } from "../preflight/LocationNotice";
 import { ActionButton } from "../ui/ActionButton";
 import { FlightActions } from "./FlightActions";
 import { LandingBanner } from "./LandingBanner";
@@ -29,12 +31,13 @@ const ATTRIBUTION_HEIGHT = 22;
 /** Between the lowest banner and the followed balloon's basket. */
 const BALLOON_CLEARANCE = 68;
 const MESSAGES_SHARE = 0.36;
-const SMALLEST_SCREEN = { height: 640 };
+const SMALLEST_HEIGHT = 640;
 
 export const LiveMap = () => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { mapType } = useBaseLayers();
+  const access = useLocationAccess();
   const target = useTarget();
   const aiming = useSetTarget();
   const scene = useScene(target);
@@ -45,7 +48,7 @@ export const LiveMap = () => {
 
   const [screen, onScreenLayout] = useSize();
   const [head, onHeadLayout] = useSize();
-  const { height } = screen ?? SMALLEST_SCREEN;
+  const height = screen?.height ?? SMALLEST_HEIGHT;
   const covered = insets.top + (head?.height ?? 0) + BALLOON_CLEARANCE;
   const view = useFollowCamera(here, Math.max(0, covered - height / 2));
   useOverlayRequest(view.lookAt);
@@ -122,6 +125,7 @@ export const LiveMap = () => {
               label="Start recording"
               icon="record-circle-outline"
               look="danger"
+              disabled={!canRecord(access)}
               onPress={() => {
                 view.follow();
                 router.navigate("/preflight");

@@ -30,12 +30,13 @@ export const SceneMap = ({ scene, overlays, here, target, ...map }: Props) => {
     [scene.pilots, altitude, bandHeightM],
   );
 
-  const markers = [...overlays.markers, ...pilotMarkers];
+  const markers = [
+    ...overlays.markers,
+    ...(here ? scene.marks.map((mark) => minuteMarker(mark, bearingDeg(here, mark.position))) : []),
+    ...pilotMarkers,
+  ];
   if (target) markers.push(targetMarker(target));
-  if (here) {
-    markers.push(...scene.marks.map((mark) => minuteMarker(mark, bearingDeg(here, mark.position))));
-    markers.push(scene.recording?.latest ? balloonMarker(here) : youMarker(here));
-  }
+  if (here) markers.push(scene.recording?.latest ? balloonMarker(here) : youMarker(here));
   return (
     <BaseMap
       {...map}

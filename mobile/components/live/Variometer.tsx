@@ -4,7 +4,9 @@ import { useUnits } from "../../hooks/useUnits";
 import { Figure } from "../ui/Figure";
 import { Icon } from "../ui/Icon";
 
-const LEVEL_WITHIN_MS = 0.05;
+const LEVEL_WITHIN_MS = 0.1;
+/** "1,000 ft/min" would not fit a narrow phone. */
+const LONGEST_AT_FULL_SIZE = 4;
 const TRENDS = {
   up: { spoken: ", climbing", tone: "good", rotate: "0deg" },
   down: { spoken: ", sinking", tone: "danger", rotate: "180deg" },
@@ -18,6 +20,7 @@ export const Variometer = ({ vSpeedMs, size }: Props) => {
     return <Figure label="Vertical" value={NO_FIGURE} size={size} tone="muted" />;
 
   const rateMs = Math.abs(vSpeedMs) < LEVEL_WITHIN_MS ? 0 : Math.abs(vSpeedMs);
+  const value = formatValue(rateMs, climb);
   const trend = rateMs === 0 ? null : TRENDS[vSpeedMs > 0 ? "up" : "down"];
   return (
     <View
@@ -32,9 +35,9 @@ export const Variometer = ({ vSpeedMs, size }: Props) => {
       <View aria-hidden style={styles.figure}>
         <Figure
           label="Vertical"
-          value={formatValue(rateMs, climb)}
+          value={value}
           unit={climb.symbol}
-          size={size}
+          size={value.length > LONGEST_AT_FULL_SIZE ? size * 0.75 : size}
           tone={trend?.tone ?? "ink"}
         />
       </View>
@@ -43,7 +46,13 @@ export const Variometer = ({ vSpeedMs, size }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "center", alignItems: "center", gap: 6 },
+  row: {
+    flexGrow: 1,
+    flexDirection: "row",
+    justifyContent: "center",
+    alignItems: "center",
+    gap: 6,
+  },
   arrow: { width: 22, marginBottom: 10 },
-  figure: { flexShrink: 1 },
+  figure: { flexShrink: 1, alignSelf: "flex-end" },
 });

@@ -1,4 +1,4 @@
-import { formatAge, formatCount, formatValue } from "@crownline/core/display/figures";
+import { formatAge, formatValue } from "@crownline/core/display/figures";
 import { MINUTE_MS } from "@crownline/core/time";
 import { useCallback, useEffect, useRef } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -13,8 +13,8 @@ import { Words } from "../ui/Words";
 import { WIND_ROW_HEIGHT, WIND_TEXT_SCALE, WindRow } from "./WindRow";
 
 const HEADER_HEIGHT = 28;
-const CREDIT_HEIGHT = 20;
-const FEWEST_ROWS = 2;
+const FOOTER_HEIGHT = 20;
+const ROWS = { fewest: 2, most: 7 };
 const DIGIT_WIDTH = 9;
 
 type Props = {
@@ -30,11 +30,11 @@ export const WindTable = ({ bands, currentBand, maxHeight, onFold }: Props) => {
   const list = useRef<ScrollView>(null);
 
   const lenders = [...new Set(bands.flatMap(({ wind }) => wind?.measuredBy ?? []))];
-  const room = maxHeight - HEADER_HEIGHT - (lenders.length > 0 ? CREDIT_HEIGHT : 0);
-  const rowsShown = Math.max(FEWEST_ROWS, Math.floor(room / WIND_ROW_HEIGHT));
+  const rowsThatFit = Math.round((maxHeight - HEADER_HEIGHT - FOOTER_HEIGHT) / WIND_ROW_HEIGHT);
+  const rowsShown = Math.max(ROWS.fewest, Math.min(ROWS.most, rowsThatFit));
+  const rowsHidden = bands.length - rowsShown;
   const altitudeWidth = (formatValue(bands[0]?.fromAltM, altitude).length + 1) * DIGIT_WIDTH;
 
-  // Half a row shows at the table's edge when there are more to scroll to.
   const firstRow = bands.findIndex(({ band }) => band === currentBand) - Math.floor(rowsShown / 2);
   const showCurrentBand = useCallback(
     () => list.current?.scrollTo({ y: Math.max(0, firstRow) * WIND_ROW_HEIGHT, animated: false }),
@@ -60,7 +60,8 @@ export const WindTable = ({ bands, currentBand, maxHeight, onFold }: Props) => {
         ref={list}
         tabIndex={0}
         onLayout={showCurrentBand}
-        style={{ maxHeight: (rowsShown + 0.5) * WIND_ROW_HEIGHT }}
+        snapToInterval={WIND_ROW_HEIGHT}
+        style={{ maxHeight: rowsShown * WIND_ROW_HEIGHT }}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={onFold}>
           {bands.map(({ band, fromAltM, wind }) => (
@@ -78,13 +79,24 @@ export const WindTable = ({ bands, currentBand, maxHeight, onFold }: Props) => {
           ))}
         </Pressable>
       </ScrollView>
-      {lenders.length > 0 && (
-        <View style={[styles.line, { height: CREDIT_HEIGHT }]}>
-          <Icon name="account" size={14} />
-          <Words kind="fine" tone="primary" {...WIND_TEXT_SCALE} style={styles.text}>
-            From{" "}
-            {lenders.length === 1 ? lenders[0] : `${formatCount(lenders.length, "pilot")} nearby`}
-          </Words>
+      {(lenders.length > 0 || rowsHidden > 0) && (
+        <View style={[styles.line, styles.footer]}>
+          {lenders.length > 0 && (
+            <>
+              <Icon name="account" size={14} />
+              <Words kind="fine" tone="primary" {...WIND_TEXT_SCALE} style={styles.text}>
+                From {lenders.length === 1 ? lenders[0] : `${lenders.length} pilots nearby`}
+              </Words>
+            </>
+          )}
+          {rowsHidden > 0 && (
+            <>
+              <Icon name="unfold-more-horizontal" size={14} tone="muted" />
+              <Words kind="fine" tone="muted" {...WIND_TEXT_SCALE}>
+                {rowsHidden} more
+              </Words>
+            </>
+          )}
         </View>
       )}
     </Card>
@@ -101,6 +113,7 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     pointerEvents: "none",
   },
+  footer: { height: FOOTER_HEIGHT, justifyContent: "flex-end", gap: 2, paddingRight: 10 },
   // With no width of its own, a long name cannot widen the table.
   text: { flexGrow: 1, width: 0 },
 });

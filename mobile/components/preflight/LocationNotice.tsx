@@ -38,9 +38,6 @@ const NOTICES = {
 export const canRecord = (access: LocationAccess | undefined): boolean =>
   access === undefined || NOTICES[access]?.kind !== "danger";
 
-export const preventsRecording = (access: LocationAccess | undefined): boolean =>
-  !canRecord(access);
-
 type Props = { style?: StyleProp<ViewStyle> };
 
 /** What the location permission means for a recording, and the way to change it. */

@@ -8,6 +8,13 @@ const VEERING_WINDS = [0, 1, 2, 3, 4, 5].map((band) => ({
   speedMs: 4,
 }));
 
+/** Through four bands, and then level for longer than any test lasts. */
+export const CLIMB: Leg[] = [
+  { kind: "stand", seconds: 30 },
+  { kind: "fly", seconds: 240, toAltM: 350 },
+  { kind: "fly", seconds: 3600, toAltM: 350 },
+];
+
 /** Readings for `planFlight`, from a field 10 m above the sea. */
 export const testFlight = (legs: Leg[], plan: Partial<FlightPlan> = {}) =>
   simulateFlight({
@@ -70,3 +77,6 @@ export const lineColours = async (
     .evaluateAll((paths) => paths.map((path) => path.getAttribute("stroke")));
   return colours.filter((colour, index) => colour !== colours[index - 1]);
 };
+
+export const figure = (page: Page, label: string) =>
+  page.getByRole("group", { name: new RegExp(`^${label} `) });
