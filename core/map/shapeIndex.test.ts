@@ -45,7 +45,7 @@ describe("shapes in view", () => {
         const result = shapesInView(nation, view(2.5, 47.5, 3, 6), balloon);
         const near = spots.flatMap((spot, n) => (distanceM(spot, balloon) < 10_000 ? `${n}` : []));
         expect(drawnNames(result)).toEqual(expect.arrayContaining([...near, "Large and far"]));
-        expect([result.shapes.length, result.isPartial]).toEqual([MAX_DRAWN.outlines, true]);
+        expect([result.shapes.length, result.isPartial]).toEqual([MAX_DRAWN.polygon, true]);
       }),
       { seed: 1, numRuns: 10 },
     );
@@ -60,7 +60,25 @@ describe("shapes in view", () => {
       view(8, 0.045, 0.1, 12),
       null,
     );
-    expect(drawnNames(result)).toEqual(["Zone", ...Array(MAX_DRAWN.points).fill("Pylon")]);
+    expect(drawnNames(result)).toEqual(["Zone", ...Array(MAX_DRAWN.point).fill("Pylon")]);
+  });
+
+  test("never lose a zone to a mesh of power lines that are nearer", () => {
+    const spans = spots.map(({ lon, lat }) => {
+      const [x, y] = [8 + lon / 500, lat / 500];
+      return feature("Span", "line", path([x, y, x + 0.001, y]));
+    });
+    const index = indexOf([...spans, zone("Stud farm", 8.02, 0.095, 0.001)]);
+    const result = shapesInView(index, view(8, 0.095, 0.1, 12), { lon: 8.005, lat: 0.095 });
+    expect(drawnNames(result)).toEqual(["Stud farm", ...Array(MAX_DRAWN.line).fill("Span")]);
+  });
+
+  test("keep the large zones round and beside the balloon among a crowd of nearer fields", () => {
+    const fields = spots.map(({ lon, lat }, n) => zone(`${n}`, 8 + lon / 50, lat / 50, 0.0008));
+    const index = indexOf([...fields, zone("Round", 7, 0, 2), zone("Beside", 8.1, 0.8, 0.3)]);
+    const names = drawnNames(shapesInView(index, view(8.05, 0.95, 0.1, 12), { lon: 8.05, lat: 0.95 }));
+    expect(names).toEqual(expect.arrayContaining(["Round", "Beside", "5050", "5555"]));
+    expect(names).toHaveLength(MAX_DRAWN.polygon);
   });
 
   test("hold only the nearby stretch of a long line, and less detail from afar", () => {

@@ -11,13 +11,15 @@ export type DrawnShape = { piece: Piece; points: Position[]; holes: Position[][]
 
 type View = Framing & { bounds: Bounds };
 
-/** What a native map draws without stutter. Markers cost it the most. */
-export const MAX_DRAWN = { outlines: 400, points: 50 };
+/** Each kind has places of its own, so that a mesh of power lines never crowds out a zone. */
+export const MAX_DRAWN = { polygon: 400, line: 400, point: 50 };
+const KINDS = ["polygon", "line", "point"] as const;
 
 /** Of the view's size, on each side, so that a small move shows no bare edge. */
 const MARGIN = 0.2;
-/** 10 km */
-const NEAR_DEGREES = 0.09;
+const SHARE_FOR_NEAREST = 0.8;
+/** About 10 m. It gives a point a size. */
+const SPECK_DEGREES = 0.0001;
 
 const simplified = (path: Path, tolerance: number, leastCorners: number): Path => {
   if (path.length <= 2 * 12) return path;
@@ -49,37 +51,37 @@ const draw = (piece: Piece, level: number): DrawnShape => {
   return shape;
 };
 
-/** Splits off the `count` pieces of the lowest score. */
-const splitLowest = (pieces: Piece[], scores: Float64Array, count: number): [Piece[], Piece[]] => {
-  const sorted = scores.slice().sort();
+/** The `count` pieces of the lowest score. A typed array sorts far quicker than the pieces do. */
+const lowest = (pieces: Piece[], scores: number[], count: number): Piece[] => {
+  const sorted = new Float64Array(scores).sort();
   const cut = sorted[count] ?? Infinity;
   let tiesAllowed = count - sorted.indexOf(cut);
-  const [lowest, rest]: [Piece[], Piece[]] = [[], []];
-  pieces.forEach((piece, index) => {
+  return pieces.filter((_, index) => {
     const score = scores[index] ?? 0;
-    (score < cut || (score === cut && tiesAllowed-- > 0) ? lowest : rest).push(piece);
+    return score < cut || (score === cut && tiesAllowed-- > 0);
   });
-  return [lowest, rest];
 };
 
-/** The nearest get half the places, or all if so many are near. The largest get the rest. */
+/** The nearest get most places. The rest go to those that loom largest, as seen from there. */
 const choose = (pieces: Piece[], limit: number, from: Position): Piece[] => {
   if (pieces.length <= limit) return pieces;
   const squeeze = Math.cos(from.lat * RADIANS);
-  const distances = new Float64Array(
-    pieces.map(({ box }) => {
-      const lon = lonNear(from.lon, (box[0] + box[2]) / 2);
-      return Math.hypot(
-        Math.max(0, box[0] - lon, lon - box[2]) * squeeze,
-        Math.max(0, box[1] - from.lat, from.lat - box[3]),
-      );
-    }),
-  );
-  const nearCount = distances.filter((distance) => distance < NEAR_DEGREES).length;
-  const places = Math.min(limit, Math.max(limit / 2, nearCount));
-  const [nearest, further] = splitLowest(pieces, distances, places);
-  const smallness = new Float64Array(further.map(({ box }) => box[0] - box[2] + box[1] - box[3]));
-  return nearest.concat(splitLowest(further, smallness, limit - places)[0]);
+  // To the box, which is never further than the shape's edge, and is 0 from inside it.
+  const distanceTo = ({ box }: Piece) => {
+    const lon = lonNear(from.lon, (box[0] + box[2]) / 2);
+    return Math.hypot(
+      Math.max(0, box[0] - lon, lon - box[2]) * squeeze,
+      Math.max(0, box[1] - from.lat, from.lat - box[3]),
+    );
+  };
+  const distances = new Float64Array(pieces.map(distanceTo));
+  const near = distances.slice().sort()[limit * SHARE_FOR_NEAREST] ?? 0;
+  const scores = pieces.map(({ box }, index) => {
+    const distance = distances[index] ?? 0;
+    const size = (box[2] - box[0]) * squeeze + box[3] - box[1];
+    return distance < near ? 0 : (distance + SPECK_DEGREES) / (size + SPECK_DEGREES);
+  });
+  return lowest(pieces, scores, limit);
 };
 
 /** Whether the shapes chosen for one view no longer serve another. */
@@ -106,18 +108,10 @@ export const shapesInView = (
     lat <= reach[3] &&
     Math.abs(lonNear(lon, centre.lon) - centre.lon) <= (reach[2] - reach[0]) / 2;
   const from = balloon && isInReach(balloon) ? balloon : centre;
-  const chosen = [
-    ...choose(
-      found.filter(({ kind }) => kind !== "point"),
-      MAX_DRAWN.outlines,
-      from,
-    ),
-    ...choose(
-      found.filter(({ kind }) => kind === "point"),
-      MAX_DRAWN.points,
-      from,
-    ),
-  ];
+  const chosen = KINDS.flatMap((kind) => {
+    const ofKind = found.filter((piece) => piece.kind === kind);
+    return choose(ofKind, MAX_DRAWN[kind], from);
+  });
   return {
     shapes: chosen.map((piece) => draw(piece, Math.round(zoom))),
     isPartial: chosen.length < found.length,
