@@ -65,7 +65,7 @@ export const AreaStatus = ({ area, progress }: Props) => {
       </View>
       {progress && (
         <Words kind="small" tone={progress.waiting ? "warning" : "muted"} aria-live="polite">
-          {progress.waiting ? WAITS[progress.waiting] : "Keep Crownline open until it is ready."}
+          {progress.waiting ? WAITS[progress.waiting] : "Keep Crownline open and the screen on."}
         </Words>
       )}
     </>

@@ -83,6 +83,15 @@ test("leaves a server alone once it refuses tile after tile", async () => {
   expect(folder.requests.length).toBeLessThan(16);
 });
 
+test("a resumed download gets past the tiles that the server does not have", async () => {
+  const id = await stallPartWay();
+  await tiles.areas.cancel(id);
+  const abroad = tilesOf(VALLEY).map(tilePath).slice(10, -1);
+  folder.fault = (path, response) => abroad.includes(path) && response.writeHead(404).end();
+  await tiles.areas.resume(id);
+  expect(await settled()).toMatchObject([{ problem: "missing", storedCount: 10 + 1 }]);
+});
+
 test("has four requests open at most, and cancelling ends them and keeps the tiles so far", async () => {
   await tiles.areas.cancel(await stallPartWay());
   expect(folder.requests).toHaveLength(10 + 4);

@@ -71,6 +71,7 @@ export const openAreas = async (needs: AreaNeeds, config: ConfigStore): Promise<
     const problem = await downloadTiles(lacking, {
       store,
       signal,
+      hasOthers: tally.storedCount > 0,
       fetchTile: (tile) => fetchPolitely(tileAddress(server.tileUrl, tile)),
       onStored: (bytes) => {
         tally.storedCount += 1;

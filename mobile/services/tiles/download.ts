@@ -27,6 +27,8 @@ type Download = {
   store: TileStore;
   fetchTile(tile: Tile): Promise<TileReply>;
   signal: AbortSignal;
+  /** Whether the phone holds other tiles of the area, as when a download resumes. */
+  hasOthers: boolean;
   onStored(bytes: number): void;
 };
 
@@ -37,7 +39,7 @@ const TILES_BETWEEN_SPACE_CHECKS = 100;
 /** Fetches and stores tiles. The result is what went wrong, or null when all are stored. */
 export const downloadTiles = async (
   tiles: readonly Tile[],
-  { store, fetchTile, signal, onStored }: Download,
+  { store, fetchTile, signal, hasOthers, onStored }: Download,
 ): Promise<OfflineArea["problem"]> => {
   let stoppedBy: OfflineArea["problem"] = null;
   let stored = 0;
@@ -60,7 +62,7 @@ export const downloadTiles = async (
         return;
       }
       // A server that covers one country lacks whole runs of tiles beyond the border.
-      const beyondItsEdge = reply.kind === "absent" && stored > 0;
+      const beyondItsEdge = reply.kind === "absent" && (hasOthers || stored > 0);
       if (!beyondItsEdge && ++failuresInARow >= FAILURES_TO_GIVE_UP) {
         stoppedBy = reply.kind === "absent" ? "missing" : "refused";
       }
