@@ -1,18 +1,22 @@
-import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import { getBOMEncoding, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { DOMParser, type Element, type Node } from "@xmldom/xmldom";
 import { Refusal } from "./refusal";
 
 const DECLARATION_BYTES = 200;
 const ELEMENT_NODE = 1;
+const TEXT_NODE = 3;
 
-const decode = (bytes: Uint8Array): string => {
+const decode = (bytes: Uint8Array, fatal: boolean): string => {
   const opening = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTES));
   // A declaration that reads as single bytes is not in UTF-16, whatever it says.
   const declared = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([\w-]+)/i.exec(opening)?.[1];
   try {
-    return legacyHookDecode(bytes, declared);
+    // As a stream, since a file that is cut off may end within a letter.
+    return new TextDecoder(getBOMEncoding(bytes) ?? declared, { fatal }).decode(bytes, {
+      stream: true,
+    });
   } catch {
-    throw new Refusal(`This file's text is in ${declared}. Save it as UTF-8 and try again.`);
+    throw new Refusal("Some letters in this file cannot be read. Save it as UTF-8 and try again.");
   }
 };
 
@@ -43,9 +47,16 @@ const isCutOff = (text: string): boolean => {
   return !text.includes(`</${root}>`);
 };
 
-/** `format`, such as "KML", is what refusals say the file should have been. */
-export const xmlText = (bytes: Uint8Array, format: string): string => {
-  const text = decode(bytes).trim();
+/**
+ * `format`, such as "KML", is what refusals say the file should have been. `everyLetter` refuses
+ * text that is not in the encoding that it declares, for files whose words are shown.
+ */
+export const xmlText = (
+  bytes: Uint8Array,
+  format: string,
+  { everyLetter = false } = {},
+): string => {
+  const text = decode(bytes, everyLetter).trim();
   if (text === "") throw new Refusal("This file is empty.");
   if (!text.startsWith("<")) throw new Refusal(`This is not a ${format} file.`);
   if (/<(!doctype\s+)?([\w:-]+)/i.exec(text)?.[2]?.toLowerCase() === "html") {
@@ -56,7 +67,7 @@ export const xmlText = (bytes: Uint8Array, format: string): string => {
 
 /** The root element. */
 export const parseXml = (bytes: Uint8Array, format: string): Element => {
-  const text = xmlText(bytes, format);
+  const text = xmlText(bytes, format, { everyLetter: true });
   try {
     const root = parseWithAnyPrefix(text);
     if (root) return root;
@@ -78,8 +89,9 @@ export const childrenOf = (parent: Element, name?: string): Element[] => {
 };
 
 export const textOf = (element: Element): string => {
-  const only = element.firstChild === element.lastChild ? element.firstChild?.nodeValue : null;
-  return (only ?? element.textContent ?? "").trim();
+  const { firstChild } = element;
+  const isOneText = firstChild === element.lastChild && firstChild?.nodeType === TEXT_NODE;
+  return ((isOneText ? firstChild.nodeValue : element.textContent) ?? "").trim();
 };
 
 /** The text of the first child of that `localName`, or "". */

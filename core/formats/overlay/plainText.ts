@@ -16,16 +16,24 @@ const decodeEntity = (entity: string): string => {
   return text;
 };
 
+/** Without one of these, a "<" is the author's own, as in "Stay <FL65" or "Zone <B>". */
+const SIGN_OF_HTML = /<(?:\/[a-z]|!--|(?:br|hr|p|li|img|meta)[\s/>]|\w+\s+[\w-]+=)/i;
+const TAG = /<\/?(?:[a-z]+|h\d|\w+:\w+)(?:\s[^<>=]*=[^<>]*(?:>|$)|\s?\/?>)|<[!?][a-z][^<>]*>/gi;
+
+const withoutTags = (html: string): string =>
+  html
+    .replace(/<!--[^]*?(?:-->|$)|<(script|style|head)\b[^]*?(?:<\/\1>|$)/gi, "")
+    .replace(/:?(?:<\/(?:b|i|strong)>)?\s?<\/t[dh]>\s?<t[dh]\b[^<>]*>\s?/gi, ": ")
+    .replace(/<\/?(?:br|p|div|table|t[rdh]|li|h\d|hr)\b[^<>]*>/gi, "\n")
+    .replace(TAG, "");
+
 /** Descriptions are often HTML. A table's rows become lines, such as "Ceiling: 3500 ft". */
 export const plainText = (markup: string): string => {
   if (!markup.includes("<") && !markup.includes("&") && !markup.includes("\n")) return markup;
-  return markup
+  const text = markup
     .slice(0, MAX_MARKUP_LENGTH)
-    .replace(/\s\s+/g, (space) => (space.includes("\n") ? "\n" : " "))
-    .replace(/<!--[^]*?(?:-->|$)|<(script|style|head)\b[^]*?(?:<\/\1>|$)/gi, "")
-    .replace(/:?(?:<\/(?:b|i|strong)>)?<\/t[dh]>\s?<t[dh]\b[^<>]*>/gi, ": ")
-    .replace(/<\/?(?:br|p|div|tr|li|h\d|hr)\b[^<>]*>/gi, "\n")
-    .replace(/<[/!]?[a-z][\w:-]*(?:[\s/][^<>]*(?:>|$)|>)/gi, "")
+    .replace(/\s\s+/g, (space) => (space.includes("\n") ? "\n" : " "));
+  return (SIGN_OF_HTML.test(text) ? withoutTags(text) : text)
     .replace(/&(?:[a-z]\w{1,30}|#\d{1,6}|#x[\da-f]{1,5});/gi, decodeEntity)
     .split("\n")
     .map((line) => line.trim())

@@ -75,10 +75,10 @@ describe("shapes", () => {
   });
 
   test("what cannot be drawn is counted", () => {
-    const extras = `<NetworkLink/><GroundOverlay/><PhotoOverlay>${point("1,1")}</PhotoOverlay>${placemark("", "<Model/>")}${placemark("", point("x"))}`;
+    const extras = `<NetworkLink/><GroundOverlay/><PhotoOverlay>${point("1,1")}</PhotoOverlay>${placemark("", "<Model/>")}${placemark("", point("x"))}${placemark("", "<address>Mill Lane</address>")}`;
     expect(read(TARGET.replace("<Placemark>", `${extras}<Placemark>`))).toMatchObject({
       counts: { point: 1 },
-      leftOut: { links: 1, images: 2, models: 1, broken: 1 },
+      leftOut: { links: 1, images: 2, models: 1, broken: 2 },
     });
   });
 });
@@ -95,6 +95,11 @@ describe("descriptions become plain text", () => {
       "<![CDATA[<table><tr><th>Floor</th>\n <td>GND</td></tr><tr><td>Top:</td><td>FL65</td></tr></table>]]>",
       "Floor: GND\nTop: FL65",
     ],
+    ["Stay &lt;FL65 at all times. Horses.", "Stay <FL65 at all times. Horses."],
+    ["Sector &lt;B&gt;", "Sector <B>"],
+    ["<![CDATA[Stay <FL 65 and >500 ft<br>Horses]]>", "Stay <FL 65 and >500 ft\nHorses"],
+    ["<![CDATA[<table border><tr><td nowrap>\n Floor\n </td><td>\n GND\n</td>]]>", "Floor: GND"],
+    ["<!-- to do -->", ""],
     ["Not &lt; 500 ft, or &gt; 3000 ft", "Not < 500 ft, or > 3000 ft"],
   ])("%s", (markup, text) => {
     expect(readOne(`<description>${markup}</description>${point("8,47")}`).description).toBe(text);
@@ -107,6 +112,22 @@ describe("descriptions become plain text", () => {
       description: "Height: 1500 ft",
     });
   });
+
+  test.each([
+    ["QGIS", "Stud farm"],
+    ["My Maps", "<![CDATA[Stud farm<br>Height: 1500 ft]]>"],
+  ])("fields follow a description from %s once, without the tool's own", (_, description) => {
+    const data = Object.entries({ Height: "1500 ft", tessellate: -1, gx_media_links: "https://a" })
+      .map(([name, value]) => `<Data name="${name}"><value>${value}</value></Data>`)
+      .join("");
+    const content = `<description>${description}</description><ExtendedData>${data}</ExtendedData>`;
+    expect(readOne(content + point("8,47")).description).toBe("Stud farm\nHeight: 1500 ft");
+  });
+
+  test("a long name is cut between letters", () => {
+    const { name } = readOne(`<name>${"🎈".repeat(150)}</name>${point("8,47")}`);
+    expect(name).toBe(`${"🎈".repeat(99)}…`);
+  });
 });
 
 test.each([
@@ -116,6 +137,20 @@ test.each([
   ["UTF-8 that calls itself UTF-16", TARGET.replace("UTF-8", "utf-16")],
   ["no namespace", TARGET.replace(/ xmlns="[^"]+"/, "")],
   ["an undeclared prefix on every element", TARGET.replace(/<(\/?)(?=\w)/g, "<$1kml:")],
+  [
+    "a placemark named after its schema",
+    TARGET.replaceAll("Placemark", "S_zones").replace(
+      "<S_",
+      '<Schema name="S_zones" parent="Placemark"/><S_',
+    ),
+  ],
+  [
+    "a tour that moves a placemark",
+    TARGET.replace(
+      "</Document>",
+      `<gx:Tour><Change>${placemark("", point("1,1"))}</Change></gx:Tour></Document>`,
+    ),
+  ],
   ["a placemark for a root", placemark("Château", point("8.1,47.1,0"))],
   [
     "a KMZ with pictures",
@@ -124,8 +159,10 @@ test.each([
   [
     "a KMZ that links to its own files",
     kmz({
-      "doc.kml": kmlDocument("<NetworkLink><Link><href>files/a.kml</href></Link></NetworkLink>"),
-      "files/a.kml": TARGET,
+      "doc.kml": kmlDocument(
+        "<NetworkLink><Link><href>./files/a%20%C3%A9.kml</href></Link></NetworkLink>",
+      ),
+      "files/a é.kml": TARGET,
     }),
   ],
 ])("%s gives the same overlay as a clean file", (_, content) => {
@@ -156,6 +193,8 @@ describe("refusals name the cause", () => {
       kmlDocument("<NetworkLink/><GroundOverlay/><ScreenOverlay/>"),
     ],
     ["Save it as UTF-8", TARGET.replace("UTF-8", "Shift_JIS")],
+    ["Save it as UTF-8", Buffer.from(TARGET, "latin1")],
+    ["cut off", Buffer.from(TARGET).subarray(0, TARGET.indexOf("â") + 1)],
     ["more than 5 MB", oversize],
     ["more than 5 MB", unopened],
     ["more than 5 MB", understated],

@@ -11,6 +11,9 @@ import { describeLeftOut } from "./wording";
 
 const KML_ROOTS = ["kml", "Document", "Folder", "Placemark"];
 
+/** A link and the archive may spell a file's folder, spaces and accents in different ways. */
+const bareName = (path: string) => path.replace(/^.*[/\\]|%[\da-f]{2}|\W/gi, "");
+
 /** Reads a KML or KMZ file, or throws a `Refusal`. */
 export const readOverlay = (
   bytes: Uint8Array,
@@ -18,7 +21,8 @@ export const readOverlay = (
 ): Pick<Overlay, "features" | "leftOut" | "counts" | "bounds" | "preview"> => {
   checkOverlayFile(fileName, bytes.length);
   const files = isZip(bytes) ? unpackKmz(bytes) : null;
-  const isPacked = (href: string) => files?.has(href.replace(/^\.\//, "")) ?? false;
+  const packed = new Set(Array.from(files?.keys() ?? [], bareName));
+  const isPacked = (href: string) => !href.includes(":") && packed.has(bareName(href));
   const contents: Contents = {
     features: [],
     walls: [],
