@@ -42,8 +42,8 @@ const atCeiling = (balloon: Balloon, air: Air): LoadFigures["ceiling"] => {
   return { altM: air.ceilingM, tempC, liftKg };
 };
 
-export type Weights = Pick<LoadFigures, "fuelKg" | "pilotKg" | "passengersKg">;
-export type Lift = Omit<LoadFigures, keyof Weights | "occupantsKg" | "takeoffMassKg" | "payloadKg">;
+type Weights = Pick<LoadFigures, "fuelKg" | "pilotKg" | "passengersKg">;
+type Lift = Omit<LoadFigures, keyof Weights | "occupantsKg" | "takeoffMassKg" | "payloadKg">;
 
 /** The most that a balloon may weigh in this air, and why. */
 export const liftOf = (balloon: Balloon, air: Air): Lift => {

@@ -1,8 +1,8 @@
 import type { Position } from "@crownline/core/flight/track";
 import { HOUR_MS } from "@crownline/core/time";
 import { HOURS_AHEAD } from "@crownline/core/weather/hours";
-import Slider, { type SliderRef } from "@react-native-community/slider";
-import { useRef } from "react";
+import Slider from "@react-native-community/slider";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePalette } from "../../theme/palette";
 import { TARGET } from "../../theme/tokens";
@@ -16,12 +16,34 @@ const LAST_STEP = FIRST_STEP + HOURS_AHEAD;
 
 type Props = { from: number; t: number; place: Position | null; onChange: (t: number) => void };
 
-export const TimeSlider = ({ from, t, place, onChange }: Props) => {
+// In a browser, a slider that is redrawn while it is being laid out misjudges where it lies.
+const Thumb = memo(function Thumb({ from, t, onChange }: Omit<Props, "place">) {
   const palette = usePalette();
-  // In a browser, a slider with no ref of its own can lose track of where it lies on the page.
-  const slider = useRef<Slider & SliderRef>(null!);
-  const to = from + HOURS_AHEAD * HOUR_MS;
   const step = FIRST_STEP + (t - from) / HOUR_MS;
+  return (
+    <Slider
+      aria-label="Forecast time"
+      aria-valuemin={FIRST_STEP}
+      aria-valuemax={LAST_STEP}
+      aria-valuenow={step}
+      aria-valuetext={`${formatDay(t)} ${formatTime(t)}`}
+      minimumValue={FIRST_STEP}
+      maximumValue={LAST_STEP}
+      step={1}
+      value={step}
+      onValueChange={(next) => onChange(from + (Math.round(next) - FIRST_STEP) * HOUR_MS)}
+      tapToSeek
+      thumbSize={26}
+      thumbTintColor={palette.primary}
+      minimumTrackTintColor="transparent"
+      maximumTrackTintColor="transparent"
+      style={styles.slider}
+    />
+  );
+});
+
+export const TimeSlider = ({ from, t, place, onChange }: Props) => {
+  const to = from + HOURS_AHEAD * HOUR_MS;
   return (
     <View style={styles.row}>
       <IconAction
@@ -34,25 +56,7 @@ export const TimeSlider = ({ from, t, place, onChange }: Props) => {
         <View style={styles.daylight}>
           {place && <DaylightStrip from={from} to={to} lat={place.lat} lon={place.lon} />}
         </View>
-        <Slider
-          ref={slider}
-          aria-label="Forecast time"
-          aria-valuemin={FIRST_STEP}
-          aria-valuemax={LAST_STEP}
-          aria-valuenow={step}
-          aria-valuetext={`${formatDay(t)} ${formatTime(t)}`}
-          minimumValue={FIRST_STEP}
-          maximumValue={LAST_STEP}
-          step={1}
-          value={step}
-          onValueChange={(next) => onChange(from + (Math.round(next) - FIRST_STEP) * HOUR_MS)}
-          tapToSeek
-          thumbSize={26}
-          thumbTintColor={palette.primary}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          style={styles.slider}
-        />
+        <Thumb from={from} t={t} onChange={onChange} />
       </View>
       <IconAction
         icon="chevron-right"

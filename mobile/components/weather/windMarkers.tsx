@@ -21,17 +21,19 @@ type Props = { speed: string; degrees: number };
 
 const WindArrow = ({ speed, degrees }: Props) => (
   <View style={styles.face}>
-    <Svg {...SIZE}>
-      <Path
-        d={NORTH_ARROW}
-        transform={`rotate(${degrees} 30 30)`}
-        fill={primary}
-        stroke={card}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-      />
-      <Circle cx={30} cy={30} r={12} fill={card} stroke={primary} strokeWidth={2.5} />
-    </Svg>
+    <View style={StyleSheet.absoluteFill}>
+      <Svg {...SIZE}>
+        <Path
+          d={NORTH_ARROW}
+          transform={`rotate(${degrees} 30 30)`}
+          fill={primary}
+          stroke={card}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+        <Circle cx={30} cy={30} r={12} fill={card} stroke={primary} strokeWidth={2.5} />
+      </Svg>
+    </View>
     <Words kind="figure" allowFontScaling={false} style={styles.speed}>
       {speed}
     </Words>
@@ -61,5 +63,5 @@ export const windMarkers = (
 
 const styles = StyleSheet.create({
   face: { ...SIZE, alignItems: "center", justifyContent: "center" },
-  speed: { position: "absolute", fontSize: 15, color: ink },
+  speed: { fontSize: 15, color: ink },
 });
