@@ -94,9 +94,10 @@ test("sharing is turned on and off in flight, and the track removed from the ser
   await page.getByRole("switch").click();
   await expect(page.getByRole("img", { name: "QR code of the crew link" })).toBeVisible();
   await button("Share link").click();
+  const sharedText = await page.getByRole("status", { name: "Shared text" }).innerText();
   await button("Close").click();
   const link = await readCrewLink(page);
-  await expect(page.getByRole("status", { name: "Shared text" })).toContainText(link);
+  expect(sharedText).toContain(link);
 
   const crew = await (await openDevice()).newPage();
   await crew.goto(link);

@@ -3,6 +3,7 @@ import { STALE_COLOUR } from "@crownline/mobile/services/scene/groupFlights";
 import type { Page } from "@playwright/test";
 import { CLIMB, lineColours, startRecording, testFlight } from "./support/flying";
 import { expect, expectAccessible, test } from "./support/harness";
+import { chooseOverlayFile } from "./support/overlays";
 
 /** Where the followed balloon is. */
 const MIDDLE = { x: 195, y: 434 };
@@ -105,24 +106,14 @@ test("an overlay's point can be the target", async ({ openPilot }) => {
     path: "/overlays",
     conditions: { speed: 1 },
   });
-  const chooser = page.waitForEvent("filechooser");
-  await button(/^Import/).click();
-  await (
-    await chooser
-  ).setFiles({
-    name: "task.kml",
-    mimeType: "text/xml",
-    buffer: Buffer.from(
-      "<kml><Placemark><name>Goal 3</name><Point><coordinates>-0.685,52.63</coordinates></Point></Placemark></kml>",
-    ),
-  });
+  await chooseOverlayFile({ page, button });
   await expect(page.getByRole("switch")).toBeChecked();
   await open("/");
   await planFlight(testFlight([{ kind: "stand", seconds: 600 }], { gpsNoiseM: 0 }));
   await startRecording(page);
-  await page.getByRole("img", { name: "Goal 3" }).click();
+  await page.getByRole("img", { name: "Target 1" }).click();
   await button("Steer here").click();
   await expect(page.getByRole("region", { name: "Steering" })).toHaveText(
-    /^Goal 3\s*090° · 1\.0 km\s*No winds measured yet/,
+    /^Target 1\s*043° · 1\.4 km\s*No winds measured yet/,
   );
 });

@@ -23,7 +23,7 @@ export type Scene = {
   steering: Steering | null;
 };
 
-export type SceneNews = {
+type SceneNews = {
   recording: Recording;
   /** Those since the last scene. */
   points: readonly TrackPoint[];

@@ -12,7 +12,7 @@ type Sources = Pick<Foundation, "database" | "inFront" | "crashReports"> & {
   live: Pick<LiveLink, "group">;
 };
 
-export type SceneFeed = {
+type SceneFeed = {
   scene: Watchable<Scene>;
   /** Reads the track so far and follows the flight, until the returned function is called. */
   connect(): () => void;
