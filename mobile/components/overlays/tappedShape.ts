@@ -3,7 +3,7 @@ import { positionsOf } from "@crownline/core/map/paths";
 import type { Piece } from "@crownline/core/map/shapeIndex";
 import type { OverlaySummary, Shape } from "@crownline/core/records/overlay";
 
-export type ShapeFacts = {
+type ShapeFacts = {
   kind: Shape["kind"];
   name: string;
   description: string;
@@ -15,7 +15,7 @@ export type ShapeFacts = {
 export type TappedShape = ShapeFacts & { position: Position; alsoHere: ShapeFacts[] };
 
 const UNNAMED = { point: "Unnamed point", line: "Unnamed line", polygon: "Unnamed zone" };
-const MAX_LISTED = 8;
+const MAX_LISTED = 20;
 
 export const nameOf = ({ feature, kind }: Piece): string => feature.name || UNNAMED[kind];
 
@@ -24,11 +24,14 @@ export const describeTap = (
   touched: readonly Piece[],
   overlays: readonly OverlaySummary[],
 ): TappedShape | null => {
-  const onePerFeature = new Map<Piece["feature"], Piece>();
+  // A power line often comes as many spans that all read the same.
+  const distinct = new Map<string, Piece>();
   for (const piece of touched) {
-    if (!onePerFeature.has(piece.feature)) onePerFeature.set(piece.feature, piece);
+    const words = [piece.overlayId, nameOf(piece), piece.feature.description].join("\n");
+    if (!distinct.has(words)) distinct.set(words, piece);
+    if (distinct.size === MAX_LISTED) break;
   }
-  const [first, ...alsoHere] = [...onePerFeature.values()].slice(0, MAX_LISTED).flatMap((piece) =>
+  const [first, ...alsoHere] = [...distinct.values()].flatMap((piece) =>
     overlays
       .filter(({ id }) => id === piece.overlayId)
       .map(({ name, colour }) => ({
