@@ -121,6 +121,12 @@ describe.each([
     ]);
   });
 
+  it("counts a second flight whose climb the wind flattens", () => {
+    const shallow = [fly(200, 600), fly(200, 400)];
+    const legs = [stand(200), ...HOP, stand(400), ...shallow, stand(200)];
+    expect(found(record(legs, { winds: steadyWind(7) }))).toEqual([200, 1400, 2]);
+  });
+
   it("goes on when the balloon leaves a summit by sinking", () => {
     const legs = [stand(200), fly(150, 700), stand(500), fly(150, 400), stand(200)];
     expect(found(record(legs, { winds: steadyWind(1) }))).toEqual([200, 1000, 2]);
@@ -157,6 +163,17 @@ describe.each([
     expect(found(spoil(record([stand(900)]), 300, 600, jump))).toEqual(NO_FLIGHT);
   });
 
+  it.each([80, -80])(
+    "finds no flight while a cold receiver works off an error of %d m",
+    (errorM) => {
+      const settling = ({ t, altM }) => {
+        const leftM = errorM * Math.exp((at(0) - t) / 30_000);
+        return { altM: altM + leftM, accuracyM: 5 + Math.abs(leftM) / 3 };
+      };
+      expect(found(spoil(record([stand(600)]), 0, 600, settling))).toEqual(NO_FLIGHT);
+    },
+  );
+
   it("works across the date line and below sea level", () => {
     const launch = { lat: -16.8, lon: 179.98873, altM: -300 };
     const legs = [stand(200), fly(200, -20), fly(200, -300), stand(200)];
@@ -180,6 +197,14 @@ it.each([1, 2, 3, 4, 5])("finds the landing through noisy GPS with no barometer 
   const { takeoffAt, landingAt } = analyse(readings);
   expect(Math.abs(takeoffAt - at(300))).toBeLessThan(30_000);
   expect(Math.abs(landingAt - at(700))).toBeLessThan(30_000);
+});
+
+it("finds no flight when jitter happens to prolong a jump in GPS altitude", () => {
+  const rise = (t, fromS, overS) => Math.min(1, Math.max(0, (t - at(fromS)) / 1000 / overS));
+  const jump = ({ t, altM }) => ({ altM: altM + 50 * rise(t, 300, 8) + 16 * rise(t, 308, 12) });
+  expect(found(spoil(simulate([stand(900)], { barometer: false }), 0, 900, jump))).toEqual(
+    NO_FLIGHT,
+  );
 });
 
 it("finds no flight in an empty recording", () => {

@@ -1,9 +1,10 @@
 // A recording is a row of movements with rests between them. The flight is made of those
 // movements that look most like flying, so a drive counts only when there is nothing better.
 import { SECOND_MS } from "../time";
+import { distanceM } from "./geo";
 import { judgeMotion, type Motion } from "./motion";
 import { haltedAt, movingSince, REST_MS, restingSince } from "./rest";
-import { since } from "./series";
+import { atOrBefore, since } from "./series";
 import type { TrackPoint } from "./track";
 
 const LIKENESS = { drive: 0, unproven: 1, flight: 2 };
@@ -13,8 +14,8 @@ export const COUNTDOWN_MS = 60 * SECOND_MS;
 /** Moving on this soon after a landing, before its countdown is over, needs no new proof. */
 const GOES_ON_WITHIN_MS = REST_MS + COUNTDOWN_MS;
 
-/** Anything shorter was noise. */
-const SHORTEST_MOVEMENT_MS = 15 * SECOND_MS;
+/** A movement this brief that got no further than this was a jump of the receiver. */
+const NOISE = { withinMs: 45 * SECOND_MS, withinM: 30 };
 
 type Kind = keyof typeof LIKENESS;
 
@@ -37,7 +38,8 @@ export const newDetector = (): Detector => ({ best: null, movement: null, rested
 
 const kindAfter = (kind: keyof typeof PROOF_HEIGHTS, motion: Motion): Kind => {
   if (motion.steepHeights >= PROOF_HEIGHTS[kind]) return "flight";
-  return motion.driving ? "drive" : kind;
+  if (motion.driving || kind === "drive") return "drive";
+  return motion.slanting ? "flight" : kind;
 };
 
 /** What `best` becomes if the movement under way ends at `landingAt`. */
@@ -71,6 +73,11 @@ const movementAt = ({ movement }: Detector, points: readonly TrackPoint[], now: 
   return begins ? { kind, since: movingSince(points, now) } : movement && { ...movement, kind };
 };
 
+const isNoise = (points: readonly TrackPoint[], fromT: number, toT: number) => {
+  const [from, to] = [atOrBefore(points, fromT), atOrBefore(points, toT)];
+  return toT - fromT < NOISE.withinMs && from && to && distanceM(from, to) < NOISE.withinM;
+};
+
 /** Takes in the latest minutes of track, which end at `now`. */
 export const detect = (
   detector: Detector,
@@ -81,18 +88,19 @@ export const detect = (
   detector.movement = movement;
   const restedAt = movement && restingSince(since(points, movement.since), now);
   if (!movement || restedAt === null) return;
-  if (restedAt - movement.since >= SHORTEST_MOVEMENT_MS)
-    detector.best = bestAfter(detector, restedAt);
+  if (!isNoise(points, movement.since, restedAt)) detector.best = bestAfter(detector, restedAt);
   detector.movement = null;
   detector.restedAt = restedAt;
 };
 
-export const isDriving = ({ movement }: Detector): boolean => movement?.kind === "drive";
+/** A drive that follows no proven flight may be the way to the launch field. */
+export const isDrivingHome = ({ best, movement }: Detector): boolean =>
+  best?.kind === "flight" && movement?.kind === "drive";
 
-/** The flight so far, with no landing while it is in the air. A drive may yet be followed by one. */
+/** The flight so far, with no landing while it is in the air. A drive counts only once it is over. */
 export const flightSoFar = (detector: Detector): Detection => {
   const flight = bestAfter(detector, Infinity);
-  if (!flight || flight.kind === "drive") return NO_FLIGHT;
+  if (!flight || (flight.kind === "drive" && detector.movement)) return NO_FLIGHT;
   const { takeoffAt, landingAt, landings } = flight;
   return landingAt === Infinity
     ? { takeoffAt, landingAt: null, landings: landings - 1 }

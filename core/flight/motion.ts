@@ -9,6 +9,8 @@ const TAKEOFF = { speedMs: 2, climbMs: 0.5, heldS: 20 };
 const SURE_HEIGHT_M = { barometer: 10, gps: 20 };
 /** No road is this steep, and nobody walks uphill this fast. */
 const BALLOON = { gradient: 0.2, climbMs: 0.3 };
+/** Wind flattens a balloon's climb. A road that keeps up this gradient for this height has bends. */
+const WINDY = { gradient: 0.125, heightM: 80, straightness: 0.97 };
 /** The faintest drift that GPS can tell from standing still. */
 export const DRIFT_MS = 0.35;
 const ROAD = { speedMs: 12, reachedWithinS: 60 };
@@ -70,25 +72,33 @@ type Window = NonNullable<ReturnType<typeof windowOf>>;
  * The rate kept up both from end to end and in most strides, so that a jump holds none. A window
  * that one jump could fill has to keep it up in every stride.
  */
-const held = ({ whole, parts }: Window, rateOf: (stride: Stride) => number) => {
-  const rates = Float64Array.from(parts.map(rateOf)).sort();
-  const excused = Math.max(0, (parts.length - JUMP_STRIDES) >> 1);
-  return Math.min(rateOf(whole), rates[excused] ?? 0);
+const held = (wholeRate: number, strideRates: readonly number[]) => {
+  const excused = Math.max(0, (strideRates.length - JUMP_STRIDES) >> 1);
+  return Math.min(wholeRate, Float64Array.from(strideRates).sort()[excused] ?? 0);
 };
 
 const heldSpeedMs = (window: Window | undefined) =>
-  window ? held(window, (stride) => stride.speedMs) : 0;
+  window
+    ? held(
+        window.whole.speedMs,
+        window.parts.map((stride) => stride.speedMs),
+      )
+    : 0;
+
+/** While the barometer is being calibrated its altitude shifts, but its vertical speed does not. */
+const climbIn = ({ to, climbMs }: Stride) => (to.baroAltM === null ? null : to.vSpeedMs) ?? climbMs;
 
 const climbOver = (window: Window) => {
   const { whole, parts } = window;
-  const rateMs = held(window, (stride) => stride.climbMs * Math.sign(whole.climbMs));
   const byGps = parts.some(({ from, to }) => from.baroAltM === null || to.baroAltM === null);
-  const seenS = parts.reduce(
-    (sum, stride) => sum + Math.min(secondsOf(stride), LONGEST_STRIDE_S),
-    0,
+  const rateMs = held(
+    Math.abs(whole.climbMs),
+    parts.map((stride) => climbIn(stride) * Math.sign(whole.climbMs)),
   );
-  const sureHeights =
-    (rateMs * seenS) / (byGps ? SURE_HEIGHT_M.gps * blurOf(whole.to) : SURE_HEIGHT_M.barometer);
+  const heightM =
+    rateMs * parts.reduce((sum, stride) => sum + Math.min(secondsOf(stride), LONGEST_STRIDE_S), 0);
+  const blur = Math.max(blurOf(whole.from), blurOf(whole.to));
+  const sureHeights = heightM / (byGps ? SURE_HEIGHT_M.gps * blur : SURE_HEIGHT_M.barometer);
   // Along the path, since hairpin bends make a road look steep from end to end.
   const speedMs = parts.reduce((sum, stride) => sum + stride.speedMs, 0) / parts.length;
   const isSteep = rateMs > Math.max(BALLOON.gradient * speedMs, BALLOON.climbMs);
@@ -97,6 +107,11 @@ const climbOver = (window: Window) => {
   return {
     liftsOff: whole.climbMs > 0 && rateMs > TAKEOFF.climbMs && sureHeights >= 1,
     steepHeights: isSteep ? sureHeights * weight : 0,
+    slants:
+      heightM >= WINDY.heightM &&
+      sureHeights >= 1 &&
+      rateMs > WINDY.gradient * speedMs &&
+      whole.speedMs > Math.max(WINDY.straightness * speedMs, TAKEOFF.speedMs),
   };
 };
 
@@ -117,6 +132,8 @@ export type Motion = {
   takingOff: boolean;
   /** The climb or sink that no road could explain, in multiples of what noise could. */
   steepHeights: number;
+  /** A shallow climb or sink, too long and straight for a slow road. */
+  slanting: boolean;
   driving: boolean;
 };
 
@@ -130,6 +147,7 @@ export const judgeMotion = (points: readonly TrackPoint[], now: TrackPoint): Mot
       heldSpeedMs(windowOf(strides, now, TAKEOFF.heldS * blurOf(now))) > TAKEOFF.speedMs ||
       climbs.some((climb) => climb.liftsOff),
     steepHeights: Math.max(0, ...climbs.map((climb) => climb.steepHeights)),
+    slanting: climbs.some((climb) => climb.slants),
     driving: isDriving(strides, now),
   };
 };

@@ -1,9 +1,10 @@
 // One recording from Start to its end: the countdown, the automatic stop and the watch after it.
 import { HOUR_MS, MINUTE_MS } from "../time";
-import { COUNTDOWN_MS, flightSoFar, isDriving } from "./detector";
+import { COUNTDOWN_MS, flightSoFar, isDrivingHome } from "./detector";
 import { newTracker, type Tracker } from "./tracker";
 
-const WATCH_MS = 90 * MINUTE_MS;
+/** After a drive alone, the pilot may be waiting for the weather at the launch field. */
+const WATCH_MS = { afterFlight: 90 * MINUTE_MS, afterDrive: 4 * HOUR_MS };
 const ABANDONED_AFTER_MS = 3 * HOUR_MS;
 
 export type Outing = {
@@ -59,7 +60,8 @@ export const advance = (outing: Outing, t: number, autoLanding: boolean): void =
   }
 
   if (outing.stoppedAt !== null) {
-    outing.ended = isDriving(detector) || t >= outing.stoppedAt + WATCH_MS;
+    const watchMs = detector.best?.kind === "drive" ? WATCH_MS.afterDrive : WATCH_MS.afterFlight;
+    outing.ended = isDrivingHome(detector) || t >= outing.stoppedAt + watchMs;
   } else if (t >= lastActiveAt(outing) + ABANDONED_AFTER_MS) {
     outing.stoppedAt = lastActiveAt(outing);
     outing.ended = true;
