@@ -1,5 +1,14 @@
 import { seededRandom } from "@crownline/dev/simulator/random";
-import { analyse, at, HOP, simulate, spoil, stand } from "../../test/fixtures/simulatedFlights";
+import {
+  analyse,
+  at,
+  fly,
+  HOP,
+  roughly,
+  simulate,
+  spoil,
+  stand,
+} from "../../test/fixtures/simulatedFlights";
 import { pressureAltitudeM, standardPressureHpa } from "./atmosphere";
 import { flightFigures, trimPoints } from "./figures";
 
@@ -84,4 +93,21 @@ it.each([
     maxClimbMs: expect.closeTo(2, 0.2),
     maxSinkMs: expect.closeTo(2, 0.2),
   });
+});
+
+it.each([0, 1])("believes the barometer through a firm touchdown, where GPS lags (%d)", (lateS) => {
+  const descent = [fly(10, 510), fly(10, 490), fly(30, 400)];
+  const readings = simulate([
+    stand(200 + lateS),
+    fly(120, 520),
+    fly(30, 520),
+    ...descent,
+    stand(200),
+  ]);
+  const { points, landingAt } = analyse(
+    readings.map((reading, index) => ({ ...reading, altM: (readings[index - 5] ?? reading).altM })),
+  );
+  const afterwards = points.filter(({ t }) => t > at(402)).map(({ altM }) => altM);
+  expect(Math.max(...afterwards) - Math.min(...afterwards)).toBeLessThan(2);
+  expect(roughly(landingAt)).toBe(400);
 });

@@ -74,12 +74,13 @@ export const readAltimeter = (
   altimeter.barometerStepM = shrink(altimeter.barometerStepM, EASE_MS.toBarometer * seconds);
   const byGpsM = gpsAltM + altimeter.gpsStepM;
 
-  const reading = readVariometer(altimeter.variometer, fix.t, pressureHpa, gpsAltM);
+  const wasByGps = last?.baroAltM === null;
+  const reading = readVariometer(altimeter.variometer, fix.t, pressureHpa, gpsAltM, !wasByGps);
   if (reading && gpsAltM === fix.altM)
     calibrate(altimeter, gpsAltM - reading.pressureAltM, fix.accuracyM);
   if (reading && altimeter.offsetM !== null) {
     const baroAltM = reading.pressureAltM + altimeter.offsetM;
-    const stepM = last?.baroAltM === null ? byGpsM - baroAltM : altimeter.barometerStepM;
+    const stepM = wasByGps ? byGpsM - baroAltM : altimeter.barometerStepM;
     if (Math.abs(stepM) <= WORST_DISAGREEMENT_M) {
       const altM = baroAltM + stepM;
       altimeter.barometerAt = fix.t;

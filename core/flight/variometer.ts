@@ -9,6 +9,7 @@ const PRESSURE_HPA = { min: 150, max: 1100 };
 const TOP_CLIMB_MS = 15;
 /** A balloon is too heavy to jerk, so true readings lie this close to a straight line. */
 const ROUGHNESS = { noiseM: 1, bendMs2: 0.01 };
+const REBOUND_MS = 0.5;
 /** A barometer is stuck when GPS altitude changes this much and the reading not at all. */
 const STUCK_AFTER_M = 20;
 
@@ -27,12 +28,19 @@ const isSmooth = (heights: readonly Height[], slopeMs: number, spanS: number) =>
   return roughnessM <= Math.max(ROUGHNESS.noiseM, ROUGHNESS.bendMs2 * spanS ** 2);
 };
 
+/** The ground alone can jerk a balloon: it ends a descent at once. */
+const stopsSinking = (heights: readonly Height[]) => {
+  const [beforeMs, nowMs] = [climbMs(heights.slice(0, -1)), climbMs(heights.slice(-2))];
+  return beforeMs < nowMs && nowMs < REBOUND_MS;
+};
+
 /** Pressure altitude and its slope, or null while the barometer is not to be believed. */
 export const readVariometer = (
   variometer: Variometer,
   t: number,
   pressureHpa: number | null,
   gpsAltM: number,
+  wasBelieved: boolean,
 ): { pressureAltM: number; vSpeedMs: number } | null => {
   if (!pressureHpa || pressureHpa < PRESSURE_HPA.min || pressureHpa > PRESSURE_HPA.max) return null;
   const { heights } = variometer;
@@ -49,6 +57,7 @@ export const readVariometer = (
     heights.length >= FEWEST_READINGS &&
     Math.abs(vSpeedMs) <= TOP_CLIMB_MS &&
     Math.abs(gpsAltM - variometer.gpsAltAtLastChangeM) <= STUCK_AFTER_M &&
-    isSmooth(heights, vSpeedMs, (t - (heights[0]?.t ?? t)) / SECOND_MS);
+    (isSmooth(heights, vSpeedMs, (t - (heights[0]?.t ?? t)) / SECOND_MS) ||
+      (wasBelieved && stopsSinking(heights)));
   return believable ? { pressureAltM, vSpeedMs } : null;
 };

@@ -46,6 +46,15 @@ test.each([
   expect(questions).toEqual(asked);
 });
 
+test("asks again once a permission for one time has run out", async () => {
+  const { source } = phoneThatAnswers();
+  // Android ends the app when it takes the permission back. iOS lets it live on.
+  if (!android) await source.requestAccess();
+  const status = android ? "denied" : "undetermined";
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
+  expect(await source.access()).toBe("notAsked");
+});
+
 test("with location switched off, leads to the switch", async () => {
   const open = jest.spyOn(Linking, android ? "sendIntent" : "openSettings").mockResolvedValue();
   const { source } = phoneThatAnswers({ switchedOn: false });

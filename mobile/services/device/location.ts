@@ -23,8 +23,11 @@ export const createLocationSource = (inFront: Watchable<boolean>): LocationSourc
 
   const access = async (): Promise<LocationAccess> => {
     if (!(await Location.hasServicesEnabledAsync())) return "switchedOff";
-    const { granted, canAskAgain, android, ios } = await Location.getForegroundPermissionsAsync();
-    // Android also says "denied" once an "only this time" has run out, when asking again works.
+    const { status, granted, canAskAgain, android, ios } =
+      await Location.getForegroundPermissionsAsync();
+    // Asking again works once an "only this time" has run out, which Android calls "denied".
+    if (status === Location.PermissionStatus.UNDETERMINED && Platform.OS === "ios")
+      return "notAsked";
     if (!granted) return canAskAgain && !asked ? "notAsked" : "denied";
     if (android?.accuracy !== "fine" && ios?.accuracy !== "full") return "approximate";
     return (await Location.getBackgroundPermissionsAsync()).granted ? "always" : "foreground";
