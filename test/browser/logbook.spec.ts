@@ -225,3 +225,33 @@ test("a failed save is shown and loses nothing, and a deleted balloon keeps its 
   await button("Back").click();
   await expect(flightCards(page)).toContainText("Main arena");
 });
+
+test("a long list draws few rows, also under a flight, and keeps its place", async ({
+  openPilot,
+}) => {
+  const pilot = await openPilot({ path: "/logbook" });
+  const { page, button } = pilot;
+  await pilot.loadDemoData(500);
+  const cardInTheMiddle = () =>
+    page.evaluate(
+      () =>
+        document
+          .elementsFromPoint(200, 500)
+          .concat(document.elementsFromPoint(200, 550))
+          .find((each) => each.matches("button"))?.textContent,
+    );
+  await flightCards(page).first().hover();
+  const nearTheTop = await flightCards(page).allTextContents();
+  await page.mouse.wheel(0, 4000);
+  await expect
+    .poll(async () => [...nearTheTop, undefined].includes(await cardInTheMiddle()))
+    .toBe(false);
+  const opened = String(await cardInTheMiddle());
+  await flightCards(page).filter({ hasText: opened }).click();
+  await button("Edit flight").click();
+  await button("Save changes").click();
+  await expect(button("Share flight")).toBeVisible();
+  expect(await page.locator("button").count()).toBeLessThan(100);
+  await button("Back").click();
+  await expect(flightCards(page).filter({ hasText: opened })).toBeInViewport();
+});

@@ -6,7 +6,8 @@ import {
   matchExcerpt,
 } from "@crownline/core/logbook/search";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useMemo, useRef } from "react";
+import { useFocusEffect } from "expo-router";
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, GUTTER } from "../../theme/tokens";
@@ -14,6 +15,7 @@ import { formatMonth } from "../../utils/dates";
 import { ActionButton } from "../ui/ActionButton";
 import { Notice } from "../ui/Notice";
 import { StateCard } from "../ui/StateCard";
+import { ListCell } from "./ListCell";
 import { ListHeading } from "./ListHeading";
 import { NoFlights } from "./NoFlights";
 import { SavedFlightCard } from "./SavedFlightCard";
@@ -35,6 +37,20 @@ const List = ({ found: { flights, words, isApproximate }, searched, onSearch }: 
   const rows = useMemo(() => withMonthHeadings(flights), [flights]);
   useEffect(() => list.current?.scrollToTop(), [searched]);
 
+  // Where a covered screen has no size, FlashList measures its rows as empty and draws them all.
+  const column = useRef<View>(null);
+  const [place, setPlace] = useState({ isHidden: false, topRow: 0 });
+  useFocusEffect(
+    useCallback(() => {
+      setPlace((last) => (last.isHidden ? { ...last, isHidden: false } : last));
+      return () => {
+        if (column.current?.getBoundingClientRect().width !== 0) return;
+        setPlace({ isHidden: true, topRow: list.current?.getFirstVisibleIndex() ?? 0 });
+      };
+    }, []),
+  );
+  if (place.isHidden) return null;
+
   const approximation =
     isApproximate && rows.length > 0 ? (
       <Notice title="No exact match. These are spelt alike." style={styles.notice} />
@@ -50,11 +66,13 @@ const List = ({ found: { flights, words, isApproximate }, searched, onSearch }: 
   );
 
   return (
-    <View style={styles.column}>
+    <View ref={column} collapsable={false} style={styles.column}>
       <FlashList
         ref={list}
         data={rows}
+        initialScrollIndex={place.topRow > 0 && place.topRow < rows.length ? place.topRow : null}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         getItemType={kindOf}
         renderItem={({ item }) =>
           typeof item === "number" ? (
