@@ -1,5 +1,5 @@
 import { useFonts } from "expo-font";
-import { ExpoRoot, SplashScreen } from "expo-router";
+import { ExpoRoot } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useCallback, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -13,8 +13,7 @@ import { ActionButton } from "../ui/ActionButton";
 import { Screen } from "../ui/Screen";
 import { Sky } from "../ui/Sky";
 import { StateCard } from "../ui/StateCard";
-
-const routes = require.context("../../app");
+import { routes } from "./routes";
 
 type Props = { openRuntime: () => Promise<Runtime>; views: NativeViews };
 
@@ -23,11 +22,7 @@ export const Crownline = ({ openRuntime, views }: Props) => {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [runtime, setRuntime] = useState<Runtime | "opening" | "failed">("opening");
   const open = useCallback(
-    () =>
-      void openRuntime().then(setRuntime, () => {
-        setRuntime("failed");
-        SplashScreen.hide();
-      }),
+    () => void openRuntime().then(setRuntime, () => setRuntime("failed")),
     [openRuntime],
   );
   useEffect(open, [open]);

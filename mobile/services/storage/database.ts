@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from "../../types/system";
 import { createQueue, type Queue } from "../queue";
 import migrations from "./migrations/bundle.json";
 
-export type Orm = SqliteRemoteDatabase;
+type Orm = SqliteRemoteDatabase;
 
 /** `connection` is for bulk work, where building statements through the ORM costs too much. */
 type Work<Result> = (orm: Orm, connection: SqlConnection) => PromiseLike<Result>;
