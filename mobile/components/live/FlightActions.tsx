@@ -1,5 +1,6 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { useFlightSheet } from "../../hooks/useFlightSheet";
 import { useLiveState } from "../../hooks/useLiveState";
 import { useStopFlight } from "../../hooks/useStopFlight";
 import { ActionButton } from "../ui/ActionButton";
@@ -14,7 +15,7 @@ type Props = { flightId: string };
 const Actions = ({ flightId }: Props) => {
   const { withCrew, watchers } = useLiveState();
   const stopping = useStopFlight();
-  const [linkShown, setLinkShown] = useState(false);
+  const [sheet, setSheet] = useFlightSheet<"crewLink">();
   return (
     <>
       <ForegroundWarning />
@@ -25,12 +26,12 @@ const Actions = ({ flightId }: Props) => {
           }
           icon={withCrew ? "access-point" : "access-point-off"}
           look="raised"
-          onPress={() => setLinkShown(true)}
+          onPress={() => setSheet("crewLink")}
           style={styles.link}
         />
         <HoldToStop busy={stopping.isPending} onStop={stopping.mutate} />
       </Columns>
-      {linkShown && <CrewLinkSheet flightId={flightId} onClose={() => setLinkShown(false)} />}
+      {sheet && <CrewLinkSheet flightId={flightId} onClose={() => setSheet(null)} />}
     </>
   );
 };

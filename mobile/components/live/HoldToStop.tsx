@@ -50,11 +50,15 @@ export const HoldToStop = ({ busy, onStop }: Props) => {
       role="button"
       aria-label="Hold to stop"
       aria-busy={busy}
-      accessibilityActions={[{ name: "activate" }]}
+      accessibilityActions={[{ name: "activate", label: "Stop recording" }]}
+      // TalkBack calls the first, and VoiceOver the second.
       onAccessibilityAction={askToStop}
+      onAccessibilityTap={askToStop}
       pressRetentionOffset={TARGET.flight}
       onPressIn={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
+      // After a brief touch `onPressOut` waits for a timer, which freezes as the screen goes off.
+      onTouchCancel={() => setHeld(false)}
       style={[styles.button, { backgroundColor: palette.record }]}
     >
       <Animated.View style={[styles.progress, { width, backgroundColor: palette.scrim }]} />

@@ -1,6 +1,5 @@
 import { formatValue } from "@crownline/core/display/figures";
 import { bandAt } from "@crownline/core/flight/bands";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings } from "../../hooks/useSettings";
 import { useUnits } from "../../hooks/useUnits";
@@ -16,14 +15,19 @@ import { WindTable } from "./WindTable";
 
 const FOLDED_BANDS = 5;
 
-type Props = { bands: readonly BandRow[]; altM: number; maxHeight: number };
+type Props = {
+  bands: readonly BandRow[];
+  altM: number;
+  maxHeight: number;
+  folded: boolean;
+  onFold: (folded: boolean) => void;
+};
 
 /** The wind table, which folds down to the colours of the nearest bands. */
-export const Legend = ({ bands, altM, maxHeight }: Props) => {
+export const Legend = ({ bands, altM, maxHeight, folded, onFold }: Props) => {
   const { altitude } = useUnits();
   const palette = usePalette();
   const currentBand = bandAt(altM, useSettings().bandHeightM);
-  const [folded, setFolded] = useState(false);
   if (bands.length === 0) return null;
   if (!folded) {
     return (
@@ -31,7 +35,7 @@ export const Legend = ({ bands, altM, maxHeight }: Props) => {
         bands={bands}
         currentBand={currentBand}
         maxHeight={maxHeight}
-        onFold={() => setFolded(true)}
+        onFold={() => onFold(true)}
       />
     );
   }
@@ -43,7 +47,7 @@ export const Legend = ({ bands, altM, maxHeight }: Props) => {
   return (
     <Touchable
       aria-label="Show the wind table"
-      onPress={() => setFolded(false)}
+      onPress={() => onFold(false)}
       style={[styles.legend, { backgroundColor: palette.card }]}
     >
       {nearest.map(({ band, fromAltM }) => (

@@ -1,6 +1,7 @@
 import type { Position } from "@crownline/core/flight/track";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useFlightSheet } from "../../hooks/useFlightSheet";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useRequestLocation } from "../../hooks/useRequestLocation";
 import { useSize } from "../../hooks/useSize";
@@ -34,7 +35,8 @@ export const MapTools = ({
   const access = useLocationAccess();
   const asking = useRequestLocation();
   const [room, onLayout] = useSize();
-  const [sheet, setSheet] = useState<"layers" | "group" | null>(null);
+  const [sheet, setSheet] = useFlightSheet<"layers" | "group">();
+  const [folded, setFolded] = useState(false);
   const closeSheet = () => setSheet(null);
   const height = room?.height ?? COLUMN_HEIGHT;
   const isCramped = height < COLUMN_HEIGHT;
@@ -51,7 +53,13 @@ export const MapTools = ({
   return (
     <View style={styles.room} onLayout={onLayout}>
       {recording?.latest && !recording.stopsAt && !isCramped && (
-        <Legend bands={bands} altM={recording.latest.altM} maxHeight={height * LEGEND_SHARE} />
+        <Legend
+          bands={bands}
+          altM={recording.latest.altM}
+          maxHeight={height * LEGEND_SHARE}
+          folded={folded}
+          onFold={setFolded}
+        />
       )}
       <View style={[styles.buttons, isCramped && styles.inRow]}>
         <MapButton

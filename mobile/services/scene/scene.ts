@@ -82,7 +82,8 @@ export const createSceneBuilder = (bandHeightM: number) => {
     const windOfBand = new Map<number, KnownWind | null>();
     for (const band of own.bands) windOfBand.set(band, null);
     for (const wind of winds) windOfBand.set(wind.band, wind);
-    const marks = recording.phase === "flying" ? projectionMarks(here, own.drift()) : [];
+    const isDrifting = recording.phase === "flying" && recording.gps !== "weak";
+    const marks = isDrifting ? projectionMarks(here, own.drift()) : [];
 
     return {
       recording,
