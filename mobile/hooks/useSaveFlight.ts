@@ -3,16 +3,20 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useRuntime } from "../providers/RuntimeProvider";
 import { saveToLogbook } from "../services/logbook/settleFlight";
 
+const FORM_QUERIES = new Set<unknown>(["one", "points", "places"]);
+
 export const useSaveFlight = (id: string) => {
   const runtime = useRuntime();
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (change: Partial<Flight>) => saveToLogbook(runtime, id, change),
-    // Saving changes no points.
-    onSuccess: () =>
-      cache.invalidateQueries({
+    // Only the flight itself is waited for. The lists catch up behind it.
+    onSuccess: async () => {
+      await cache.invalidateQueries({ queryKey: ["flights", "one", id] });
+      void cache.invalidateQueries({
         queryKey: ["flights"],
-        predicate: ({ queryKey }) => queryKey[1] !== "points",
-      }),
+        predicate: ({ queryKey }) => !FORM_QUERIES.has(queryKey[1]),
+      });
+    },
   });
 };

@@ -1,9 +1,9 @@
 import type { ListedFlight } from "@crownline/core/logbook/listedFlight";
 import type { NamedPlace } from "@crownline/core/logbook/places";
 import type { Flight } from "@crownline/core/records/flight";
-import { and, desc, eq, ne, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, ne, sql } from "drizzle-orm";
 import type { Database } from "./database";
-import { flights } from "./tables/flights";
+import { flights, LISTED_FIELDS, TRACK_ENDS } from "./tables/flights";
 
 export const findFlight = (database: Database, id: string): Promise<Flight | null> =>
   database.run(
@@ -23,20 +23,6 @@ export const findLatestFlight = (
     return (await newestFirst.limit(1).get()) ?? null;
   });
 
-const LISTED_FIELDS = [
-  "id",
-  "takeoffAt",
-  "landingAt",
-  "site",
-  "landingPlace",
-  "notes",
-  "balloonName",
-  "balloonRegistration",
-  "pilotFunction",
-  "distanceM",
-  "landings",
-] satisfies (keyof ListedFlight)[];
-
 /** Newest first. SQLite builds each object: the ORM takes several times as long over thousands. */
 export const listSavedFlights = async (database: Database): Promise<ListedFlight[]> => {
   const pairs = LISTED_FIELDS.map((field) => sql`${field}, ${flights[field]}`);
@@ -44,12 +30,14 @@ export const listSavedFlights = async (database: Database): Promise<ListedFlight
   const [row] = await database.run((orm) =>
     orm
       .select({
-        json: sql<string>`json_group_array(${listed} ORDER BY ${desc(flights.takeoffAt)})`,
+        json: sql<string>`json_group_array(${listed})`,
       })
       .from(flights)
       .where(eq(flights.status, "saved")),
   );
-  return JSON.parse(row?.json ?? "[]") as ListedFlight[];
+  return (JSON.parse(row?.json ?? "[]") as ListedFlight[]).sort(
+    (a, b) => b.takeoffAt - a.takeoffAt,
+  );
 };
 
 /** Newest first. */
@@ -73,19 +61,18 @@ export const loadOutline = (
     return row?.outline ?? [];
   });
 
-/** The named ends of every saved flight that has a track. */
+/** The named ends of every saved flight that has a track. A name used again within about 100 m comes once. */
 export const listNamedPlaces = (database: Database): Promise<NamedPlace[]> =>
   database.run((orm) => {
-    const ends = (field: "site" | "landingPlace", path: string) =>
-      orm
-        .select({
-          name: flights[field],
-          lat: sql<number>`${flights.outline} ->> ${`${path}[0]`}`,
-          lon: sql<number>`${flights.outline} ->> ${`${path}[1]`}`,
-        })
+    const ends = (field: keyof typeof TRACK_ENDS) => {
+      const { lat, lon } = TRACK_ENDS[field];
+      return orm
+        .select({ name: flights[field], lat, lon })
         .from(flights)
-        .where(and(eq(flights.status, "saved"), ne(flights[field], ""), ne(flights.outline, [])));
-    return ends("site", "$[0]").unionAll(ends("landingPlace", "$[#-1]"));
+        .where(and(eq(flights.status, "saved"), ne(flights[field], ""), isNotNull(lat)))
+        .groupBy(flights[field], sql`round(${lat}, 3)`, sql`round(${lon}, 3)`);
+    };
+    return ends("site").unionAll(ends("landingPlace"));
   });
 
 export const addFlight = async (database: Database, flight: Flight): Promise<void> => {

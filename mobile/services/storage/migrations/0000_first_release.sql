@@ -39,7 +39,7 @@ CREATE TABLE `flights` (
 	FOREIGN KEY (`balloon_id`) REFERENCES `balloons`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`);--> statement-breakpoint
+CREATE INDEX `flights_by_status` ON `flights` (`status`,`takeoff_at`,`landing_at`,`id`,`site`,`landing_place`,`notes`,`balloon_name`,`balloon_registration`,`pilot_function`,`distance_m`,`landings`,outline ->> '$[0][0]',outline ->> '$[0][1]',outline ->> '$[#-1][0]',outline ->> '$[#-1][1]');--> statement-breakpoint
 CREATE TABLE `forecast_cache` (
 	`lat` real NOT NULL,
 	`lon` real NOT NULL,

@@ -1,6 +1,31 @@
+import type { ListedFlight } from "@crownline/core/logbook/listedFlight";
 import type { Flight } from "@crownline/core/records/flight";
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { balloons } from "./balloons";
+
+/** Where a track begins and ends. An index serves a query only if both word these alike. */
+export const TRACK_ENDS = {
+  site: { lat: sql<number>`outline ->> '$[0][0]'`, lon: sql<number>`outline ->> '$[0][1]'` },
+  landingPlace: {
+    lat: sql<number>`outline ->> '$[#-1][0]'`,
+    lon: sql<number>`outline ->> '$[#-1][1]'`,
+  },
+};
+
+export const LISTED_FIELDS = [
+  "takeoffAt",
+  "landingAt",
+  "id",
+  "site",
+  "landingPlace",
+  "notes",
+  "balloonName",
+  "balloonRegistration",
+  "pilotFunction",
+  "distanceM",
+  "landings",
+] satisfies (keyof ListedFlight)[];
 
 export const flights = sqliteTable(
   "flights",
@@ -30,5 +55,13 @@ export const flights = sqliteTable(
     maxSinkMs: real(),
     outline: text({ mode: "json" }).$type<Flight["outline"]>().notNull(),
   },
-  (table) => [index("flights_by_status").on(table.status, table.takeoffAt)],
+  // Holds all that the list and the place names need, so that neither reads the outlines,
+  // which are most of the table.
+  (table) => [
+    index("flights_by_status").on(
+      table.status,
+      ...LISTED_FIELDS.map((field) => table[field]),
+      ...Object.values(TRACK_ENDS).flatMap(({ lat, lon }) => [lat, lon]),
+    ),
+  ],
 );
