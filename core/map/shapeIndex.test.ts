@@ -76,7 +76,9 @@ describe("shapes in view", () => {
   test("keep the large zones round and beside the balloon among a crowd of nearer fields", () => {
     const fields = spots.map(({ lon, lat }, n) => zone(`${n}`, 8 + lon / 50, lat / 50, 0.0008));
     const index = indexOf([...fields, zone("Round", 7, 0, 2), zone("Beside", 8.1, 0.8, 0.3)]);
-    const names = drawnNames(shapesInView(index, view(8.05, 0.95, 0.1, 12), { lon: 8.05, lat: 0.95 }));
+    const names = drawnNames(
+      shapesInView(index, view(8.05, 0.95, 0.1, 12), { lon: 8.05, lat: 0.95 }),
+    );
     expect(names).toEqual(expect.arrayContaining(["Round", "Beside", "5050", "5555"]));
     expect(names).toHaveLength(MAX_DRAWN.polygon);
   });
