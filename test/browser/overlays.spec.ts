@@ -63,6 +63,7 @@ test("an overlay can be renamed, recoloured, hidden and deleted", async ({ openP
   await expect(page.locator(SHAPES)).toHaveCount(0);
   await button(/^Overlays/).click();
   await button("Show on map").click();
+  await expect(button("Map layers")).toBeVisible();
   await expect(page.locator(SHAPES)).toHaveCount(2);
 
   await button("Back").click();
