@@ -31,10 +31,3 @@ export const trackColumnsSchema = z
   .refine((track) => TRACK_COLUMNS.every((name) => track[name].length === track.t.length));
 
 export type TrackColumns = z.infer<typeof trackColumnsSchema>;
-
-export const pointsOf = (track: TrackColumns): TrackPoint[] =>
-  track.t.map((_t, index) => {
-    const point: Record<string, unknown> = {};
-    for (const name of TRACK_COLUMNS) point[name] = track[name][index];
-    return point as TrackPoint;
-  });

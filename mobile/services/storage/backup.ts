@@ -1,24 +1,10 @@
 import type { BackupRecord } from "@crownline/core/formats/backup/records";
-import { TRACK_COLUMNS, type TrackColumns } from "@crownline/core/formats/backup/trackColumns";
-import { eq, getTableColumns, gt, sql } from "drizzle-orm";
+import { getTableColumns, gt, sql } from "drizzle-orm";
 import { ROW_TYPES, TABLE_OF } from "./backupTables";
 import type { Database } from "./database";
-import { trackPoints } from "./tables/trackPoints";
+import { loadTrackColumns } from "./trackPoints";
 
 const rowid = sql<number>`rowid`;
-
-const loadTrackColumns = async (database: Database, flightId: string): Promise<TrackColumns> => {
-  const rows = await database.run((orm) =>
-    orm
-      .select(Object.fromEntries(TRACK_COLUMNS.map((name) => [name, trackPoints[name]])))
-      .from(trackPoints)
-      .where(eq(trackPoints.flightId, flightId))
-      .orderBy(trackPoints.t)
-      .values(),
-  );
-  const columns = TRACK_COLUMNS.map((name, index) => [name, rows.map((row) => row[index])]);
-  return { flightId, ...Object.fromEntries(columns) };
-};
 
 /** Reads a row at a time, so memory stays small and a recording can go on between the reads. */
 export const forEachStoredRecord = async (

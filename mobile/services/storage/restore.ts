@@ -1,10 +1,9 @@
 import type { BackupRecord } from "@crownline/core/formats/backup/records";
-import { pointsOf } from "@crownline/core/formats/backup/trackColumns";
 import type { Settings } from "@crownline/core/records/settings";
 import { ROW_TYPES, TABLE_OF } from "./backupTables";
 import type { Database } from "./database";
 import { restores } from "./tables/restores";
-import { insertPoints } from "./trackPoints";
+import { insertTrackColumns } from "./trackPoints";
 
 /** Stores each record, and resolves to the settings that go with them. */
 export type Refill = (store: (record: BackupRecord) => Promise<void>) => Promise<Partial<Settings>>;
@@ -15,7 +14,7 @@ export const replaceRecords = async (database: Database, refill: Refill): Promis
   await database.transaction(async (orm, connection) => {
     for (const type of [...ROW_TYPES].reverse()) await orm.delete(TABLE_OF[type]);
     const settings = await refill(async ({ type, value }) => {
-      if (type === "track") await insertPoints(connection, value.flightId, pointsOf(value));
+      if (type === "track") await insertTrackColumns(connection, value);
       else await orm.insert(TABLE_OF[type]).values(value);
     });
     await orm.update(restores).set({ settings });
