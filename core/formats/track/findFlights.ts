@@ -1,15 +1,14 @@
-import { analyseRecording } from "../../flight/analyse";
 import { isNight } from "../../flight/daylight";
 import { flightFigures, trimPoints } from "../../flight/figures";
 import type { TrackPoint } from "../../flight/track";
 import { blankFlight, type Flight } from "../../records/flight";
-import { HOUR_MS } from "../../time";
-import type { Progress } from "../progress";
+import { type Progress, stretch } from "../progress";
 import { Refusal } from "../refusal";
-import type { LoggedFix, TrackLog } from "./trackLog";
+import { type LogPart, splitLog } from "./splitLog";
+import type { TrackLog } from "./trackLog";
 
 /** Why a track waits in Review. */
-export type Doubt = "noTakeoff" | "drive" | "cutOff";
+export type Doubt = "noTakeoff" | "drive" | "level" | "cutOff";
 
 /** `first` and `last` are the points at the trim markers. */
 export type FoundFlight = {
@@ -20,40 +19,21 @@ export type FoundFlight = {
   doubt: Doubt | null;
 };
 
-// Longer than any loss of signal aloft, and shorter than from a morning's flight to the evening's.
-const SWITCHED_OFF_MS = 2 * HOUR_MS;
-
-/** A handheld keeps weeks of flying in one log. */
-const splitRecordings = (fixes: readonly LoggedFix[]): LoggedFix[][] => {
-  const recordings: LoggedFix[][] = [];
-  let previous = -Infinity;
-  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
-    if (fix.t - previous > SWITCHED_OFF_MS) recordings.push([]);
-    recordings[recordings.length - 1]?.push(fix);
-    previous = fix.t;
-  }
-  return recordings;
-};
-
-const doubtAbout = (
-  found: ReturnType<typeof analyseRecording>,
-  { extent }: TrackLog,
-): Doubt | null => {
+const doubtAbout = (found: LogPart, { extent }: TrackLog, hasProven: boolean): Doubt | null => {
   if (extent === "trimmed") return null;
   if (found.takeoffAt === null) return "noTakeoff";
   if (found.isDrive) return "drive";
+  if (hasProven && !found.isProven) return "level";
   return extent === "cutOff" && !found.touchedDown ? "cutOff" : null;
 };
 
-const toFlight = (fixes: readonly LoggedFix[], log: TrackLog): FoundFlight | null => {
-  const found = analyseRecording(fixes);
+const toFlight = (found: LogPart, log: TrackLog, doubt: Doubt | null): FoundFlight | null => {
   const { points } = found;
   const isTrimmed = log.extent === "trimmed";
   const flown = isTrimmed ? points : trimPoints(points, found.takeoffAt, found.landingAt);
   const [first, last] = [flown[0], flown.at(-1)];
   if (!first || !last || first === last) return null;
 
-  const doubt = doubtAbout(found, log);
   const tookOff = doubt !== "noTakeoff";
   const stoppedAt = (points.at(-1) ?? last).t;
   const flight = {
@@ -73,14 +53,15 @@ const toFlight = (fixes: readonly LoggedFix[], log: TrackLog): FoundFlight | nul
 
 /** At least one flight, oldest first. Drives and rests count only where nothing else flew. */
 export const findFlights = async (log: TrackLog, progress: Progress): Promise<FoundFlight[]> => {
-  const recordings = splitRecordings(log.fixes);
+  const parts = await splitLog(log, stretch(progress, 0, 0.9));
+  const hasProven = parts.some(({ isProven }) => isProven);
   const found: FoundFlight[] = [];
-  for (const [index, fixes] of recordings.entries()) {
-    await progress(index / recordings.length);
-    const flight = toFlight(fixes, log);
+  for (const [index, part] of parts.entries()) {
+    await stretch(progress, 0.9, 1)(index / parts.length);
+    const flight = toFlight(part, log, doubtAbout(part, log, hasProven));
     if (flight) found.push(flight);
   }
-  const flights = found.filter(({ doubt }) => doubt === null || doubt === "cutOff");
+  const flights = found.filter(({ doubt }) => doubt !== "noTakeoff" && doubt !== "drive");
   if (flights.length > 0) return flights;
   const [longest] = found.sort((a, b) => b.points.length - a.points.length);
   if (!longest) throw new Refusal("This track is too short to be a flight.");

@@ -71,6 +71,7 @@ test.each([
   ["the same track twice", gpx, loggerGpx(hop, hop)],
   ["Unix line ends", igc, igc.replaceAll("\r", "")],
   ["old Mac line ends", igc, igc.replaceAll("\n", "")],
+  ["a space before the date", igc, igc.replace("HFDTE", "HFDTEDATE: ")],
   ["a garbled line", igc, igc.replace("\r\nB0445", "\r\nB04##\r\nB0445")],
   [
     "fixes from before a lock",
@@ -89,9 +90,32 @@ test("a log of several days gives each flight, in whatever order they are writte
   expectHop(flights[1], START + DAY_MS);
 });
 
+const stand = (seconds) => ({ kind: "stand", seconds });
+const move = (speedMs) => ({ kind: "move", seconds: 300, towardsDeg: 90, speedMs });
+const fly = [460, 130].map((toAltM) => ({ kind: "fly", seconds: 300, toAltM }));
+const minutesOf = ({ takeoffAt, landingAt }) => Math.round((landingAt - takeoffAt) / MINUTE_MS);
+
+test.each([
+  ["a drive between two flights", [stand(600), move(20), stand(600)], [10, 10]],
+  ["hours between two flights", [stand(7500)], [10, 10]],
+  ["a change of passengers", [stand(600)], [30]],
+])("a logger left on through %s logs the right times", async (_between, between, minutes) => {
+  const homewards = [stand(400), move(3), stand(400), move(20), stand(200)];
+  const legs = [stand(200), ...fly, ...between, ...fly, ...homewards];
+  const flights = await flightsIn(loggerGpx(simulateHop(START, 0, { legs })));
+  expect(flights.map(minutesOf)).toEqual(minutes);
+});
+
+test("a bicycle ride in a log of flights is not saved as one", async () => {
+  const ride = simulateHop(START + DAY_MS, 0, { legs: [stand(200), move(4), stand(200)] });
+  expect(await flightsIn(loggerGpx(hop, ride))).toMatchObject([
+    { status: "saved" },
+    { status: "review" },
+  ]);
+});
+
 test("a drive is left out of a log that has a flight, and otherwise goes to review", async () => {
-  const stand = { kind: "stand", seconds: 200 };
-  const legs = [stand, { kind: "move", seconds: 300, towardsDeg: 90, speedMs: 20 }, stand];
+  const legs = [stand(200), move(20), stand(200)];
   const drive = simulateHop(START - DAY_MS, 0, { legs });
   expect(await flightsIn(loggerGpx(drive, hop))).toEqual(await flightsIn(gpx));
   expect(await readTrackFile(pickedFile(loggerGpx(drive)), unwatched)).toMatchObject([
@@ -104,9 +128,26 @@ test("a logger's mark for an unknown altitude is not an altitude", async () => {
   expectHop((await flightsIn(loggerGpx(marked)))[0], START);
 });
 
-test("a cut-off GPX file is kept, and goes to review if its landing is lost", async () => {
-  expectHop((await flightsIn(gpx.slice(0, -90)))[0], START);
-  expect(await flightsIn(gpx.slice(0, gpx.length / 2))).toMatchObject([{ status: "review" }]);
+test.each([
+  ["GPX", gpx],
+  ["IGC", igc],
+])(
+  "a cut-off %s file is kept, and goes to review if its landing is lost",
+  async (_format, file) => {
+    expectHop((await flightsIn(file.slice(0, -90)))[0], START);
+    expect(await flightsIn(file.slice(0, file.length / 2))).toMatchObject([{ status: "review" }]);
+  },
+);
+
+test("a long IGC file is read in short steps, which keep the date past midnight", async () => {
+  const startAt = Date.parse("2026-03-31T23:40:00Z");
+  const steps = [];
+  const file = pickedFile(loggerIgc(simulateHop(startAt, 4200)));
+  const flights = await readTrackFile(file, async (done) => void steps.push(done));
+  expect(flights.map(({ flight }) => minutesOf(flight))).toEqual([70]);
+  expect(Math.max(...steps.map((done, index) => (steps[index + 1] ?? 1) - done))).toBeLessThan(
+    0.25,
+  );
 });
 
 test("an IGC file needs only one of its two altitudes", async () => {

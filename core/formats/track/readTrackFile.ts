@@ -36,7 +36,7 @@ const readLog = async (bytes: Uint8Array, progress: Progress): Promise<TrackLog>
   const log =
     format === "gpx"
       ? await readGpx(xmlText(bytes, "GPX"), progress)
-      : readIgc(legacyHookDecode(bytes));
+      : await readIgc(legacyHookDecode(bytes), progress);
   const placed = keep(
     log.fixes,
     ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,

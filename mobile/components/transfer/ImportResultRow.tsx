@@ -21,6 +21,8 @@ const ICONS = {
 const DOUBTS = {
   noTakeoff: "No take-off found",
   drive: "Looks like a drive",
+  level: "Hardly climbs, so may not be a flight",
+  waitsAlready: "Another track of that time waits in Review",
   cutOff: "The file is cut off before the landing",
 };
 

@@ -25,19 +25,25 @@ export const listLoggedFlights = (database: Database): Promise<LoggedFlight[]> =
   );
 };
 
-/** A pilot is in one basket at a time, so this is false if another flight shares any of its time. */
+/** A pilot is in one basket at a time, so this gives any flight that shares its time instead. */
 export const addFlightUnlessLogged = (
   database: Database,
   flight: Flight,
   points: readonly TrackPoint[],
-): Promise<boolean> =>
+): Promise<Flight | undefined> =>
   database.transaction(async (orm, connection) => {
     const start = flight.takeoffAt ?? flight.startedAt;
     const end = flight.landingAt ?? flight.stoppedAt;
-    const overlaps = sql`coalesce(${flights.takeoffAt}, ${flights.startedAt}) < ${end}
+    // A logger that was left on the ground does not keep the flight out.
+    const otherStart =
+      flight.takeoffAt === null
+        ? sql`coalesce(${flights.takeoffAt}, ${flights.startedAt})`
+        : flights.takeoffAt;
+    const overlaps = sql`${otherStart} < ${end}
       AND coalesce(${flights.landingAt}, ${flights.stoppedAt}, ${end}) > ${start}`;
-    if ((await orm.$count(flights, overlaps)) > 0) return false;
+    const logged = await orm.select().from(flights).where(overlaps).limit(1).get();
+    if (logged) return logged;
     await orm.insert(flights).values(flight);
     await insertPoints(connection, flight.id, points);
-    return true;
+    return undefined;
   });

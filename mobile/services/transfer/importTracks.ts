@@ -16,9 +16,12 @@ type Needs = Pick<Foundation, "database" | "newId" | "crashReports">;
 
 export type ImportResult = { fileName: string } & (
   | { outcome: "added" | "alreadyLogged"; flight: Flight }
-  | { outcome: "toReview"; flight: Flight; doubt: Doubt }
+  | { outcome: "toReview"; flight: Flight; doubt: Doubt | "waitsAlready" }
   | { outcome: "refused"; reason: string }
 );
+
+/** Of the time that a file takes. The rest goes on storing its flights. */
+const READING_SHARE = 0.7;
 
 const lettersOf = (registration: string) => registration.replace(/[\s-]/g, "").toUpperCase();
 
@@ -56,25 +59,36 @@ export const importTracks = async (
 
   const reasonFor = (error: unknown): string => {
     if (error instanceof Refusal) return error.message;
-    if (error instanceof Cancelled) return "The import was cancelled.";
+    if (error instanceof Cancelled) return "Cancelled here. Pick the same files again to go on.";
     crashReports.report(error, "import");
     return "This file could not be read or saved. Check that the phone has free space.";
   };
 
+  const add = async (found: FoundFlight, fileName: string): Promise<ImportResult> => {
+    const notes = `Imported from ${fileName}`;
+    const flight = { ...recognise(found, balloons, places), id: newId(), notes };
+    const logged = await addFlightUnlessLogged(database, flight, found.points);
+    if (logged?.status === "review") {
+      return { fileName, flight: logged, outcome: "toReview", doubt: "waitsAlready" };
+    }
+    if (logged) return { fileName, flight, outcome: "alreadyLogged" };
+    const { doubt } = found;
+    return doubt
+      ? { fileName, flight, outcome: "toReview", doubt }
+      : { fileName, flight, outcome: "added" };
+  };
+
   for (const [index, file] of files.entries()) {
-    const fileName = file.name;
     const fileProgress = stretch(progress, index / files.length, (index + 1) / files.length);
     try {
-      for (const found of await readTrackFile(file, fileProgress)) {
-        const notes = `Imported from ${fileName}`;
-        const flight = { ...recognise(found, balloons, places), id: newId(), notes };
-        const isNew = await addFlightUnlessLogged(database, flight, found.points);
-        const { doubt } = found;
-        if (isNew && doubt) results.push({ fileName, flight, outcome: "toReview", doubt });
-        else results.push({ fileName, flight, outcome: isNew ? "added" : "alreadyLogged" });
+      const flights = await readTrackFile(file, stretch(fileProgress, 0, READING_SHARE));
+      for (const [stored, found] of flights.entries()) {
+        await stretch(fileProgress, READING_SHARE, 1)(stored / flights.length);
+        results.push(await add(found, file.name));
       }
     } catch (error) {
-      results.push({ fileName, outcome: "refused", reason: reasonFor(error) });
+      results.push({ fileName: file.name, outcome: "refused", reason: reasonFor(error) });
+      if (error instanceof Cancelled) break;
     }
   }
   return results;
