@@ -25,6 +25,14 @@ test("names the band that passes closest, by how much, on which side and when", 
   expect(steerTo(HERE, NORTH_2_KM, [wind(3, 15)]).closest?.side).toBe("right");
 });
 
+test("a band too far above to reach in time gives way to one in reach", () => {
+  const advisedAt = (altM: number, ...winds: ReturnType<typeof wind>[]) =>
+    steerTo({ ...HERE, altM }, NORTH_2_KM, winds).closest?.wind.band;
+  expect(advisedAt(450, wind(4, 10), wind(40, 0))).toBe(4);
+  expect(advisedAt(2500, wind(4, 10), wind(40, 0))).toBe(40);
+  expect(advisedAt(450, wind(4, 90), wind(40, 0))).toBe(40);
+});
+
 test.each([
   ["no band is measured", []],
   ["a band leads straight away from it", [wind(1, 180)]],

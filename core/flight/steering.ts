@@ -1,4 +1,5 @@
 import { SECOND_MS } from "../time";
+import { BAND_HEIGHT_M } from "./bands";
 import { bearingDeg, distanceM, RADIANS, signedDegrees } from "./geo";
 import { CALM_MS } from "./projection";
 import type { Position } from "./track";
@@ -22,18 +23,37 @@ export type Steering = {
 
 /** Further off than this, a band misses by more than it gains. */
 const WIDEST_ANGLE_DEG = 45;
+/** No balloon changes height faster. */
+const FASTEST_CLIMB_MS = 5;
+/** Takes in the balloon's own band, however tall the bands are. */
+const ALWAYS_IN_REACH_M = BAND_HEIGHT_M.max;
 
-export const steerTo = (from: Position, target: Position, winds: readonly BandWind[]): Steering => {
+/** A band that cannot be reached in time is advised only if no other goes that way. */
+export const steerTo = (
+  from: Position & { altM?: number },
+  target: Position,
+  winds: readonly BandWind[],
+): Steering => {
   const bearing = bearingDeg(from, target);
   const distance = distanceM(from, target);
-  let closest: Pass | null = null;
-  for (const wind of winds) {
-    const offDeg = signedDegrees(wind.towardsDeg - bearing);
-    if (wind.speedMs < CALM_MS || Math.abs(offDeg) > WIDEST_ANGLE_DEG) continue;
-    const missM = Math.abs(distance * Math.sin(offDeg * RADIANS));
-    if (closest && closest.missM <= missM) continue;
-    const inMs = ((distance * Math.cos(offDeg * RADIANS)) / wind.speedMs) * SECOND_MS;
-    closest = { wind, missM, side: offDeg < 0 ? "left" : "right", inMs };
-  }
-  return { bearingDeg: bearing, distanceM: distance, closest };
+  const passes = winds
+    .flatMap((wind): Pass | [] => {
+      const offDeg = signedDegrees(wind.towardsDeg - bearing);
+      if (wind.speedMs < CALM_MS || Math.abs(offDeg) > WIDEST_ANGLE_DEG) return [];
+      return {
+        wind,
+        missM: Math.abs(distance * Math.sin(offDeg * RADIANS)),
+        side: offDeg < 0 ? "left" : "right",
+        inMs: ((distance * Math.cos(offDeg * RADIANS)) / wind.speedMs) * SECOND_MS,
+      };
+    })
+    .sort((a, b) => a.missM - b.missM);
+  const isInReach = ({ wind, inMs }: Pass) =>
+    Math.abs(wind.fromAltM - (from.altM ?? wind.fromAltM)) <=
+    Math.max(ALWAYS_IN_REACH_M, (FASTEST_CLIMB_MS * inMs) / SECOND_MS);
+  return {
+    bearingDeg: bearing,
+    distanceM: distance,
+    closest: passes.find(isInReach) ?? passes[0] ?? null,
+  };
 };

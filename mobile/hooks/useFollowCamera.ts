@@ -22,6 +22,7 @@ export const useFollowCamera = (position: Position | null, belowCentre: number) 
 
   return {
     camera: held ?? followed,
+    zoom,
     isFollowing: held === null,
     follow: () => setHeld(null),
     lookAt: setHeld,

@@ -47,7 +47,7 @@ test("acceptance check 5: a landing stops the recording, and Review leaves out t
   await expect(figure(page, "Duration")).toHaveAccessibleName(/^Duration 0:05/);
 });
 
-test("Keep recording ends the countdown, and only a held Stop stops", async ({
+test("the countdown closes an open sheet, Keep recording ends it, and only a held Stop stops", async ({
   openPilot,
   stack,
 }) => {
@@ -61,6 +61,7 @@ test("Keep recording ends the countdown, and only a held Stop stops", async ({
     );
   });
   await startRecording(page);
+  await button("Pilots nearby").click();
   await button("Keep recording").click(WHOLE_HOP);
   await expect(page.getByText(LANDING_BANNER)).toBeHidden();
 
@@ -153,4 +154,18 @@ test("nothing is drawn in the background, and the track is whole on return", asy
   await set({ inFront: true });
   await expect.poll(drawn).not.toEqual(before);
   await expect.poll(() => lineColours(page, "track")).toEqual(BAND_COLOURS.slice(0, 4));
+});
+
+test("an automatic stop in the background opens Review on return", async ({ openPilot }) => {
+  const { page, set, planFlight } = await openPilot();
+  await planFlight(testFlight([{ kind: "stand", seconds: 30 }, ...HOP]));
+  await startRecording(page);
+  await set({ inFront: false });
+  const phase = () =>
+    page.evaluate(
+      async () => (await window.simulator.openRuntime()).recorder.recording.getState()?.phase,
+    );
+  await expect.poll(phase, WHOLE_HOP).toBe("watching");
+  await set({ inFront: true });
+  await expect(page.getByRole("heading", { name: "Review flight" })).toBeVisible();
 });

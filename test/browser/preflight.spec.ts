@@ -88,16 +88,22 @@ test("sharing is turned on and off in flight, and the track removed from the ser
   openPilot,
   openDevice,
 }) => {
-  const { page, button } = await openPilot({ conditions: { speed: 5 } });
+  const { page, button } = await openPilot({
+    conditions: { speed: 5 },
+    device: { permissions: ["clipboard-read", "clipboard-write"] },
+  });
   await startRecording(page);
   await button("Crew link off").click();
   await page.getByRole("switch").click();
   await expect(page.getByRole("img", { name: "QR code of the crew link" })).toBeVisible();
+  await button("Copy").click();
+  await expect(page.getByText("Link copied")).toBeVisible();
   await button("Share link").click();
   const sharedText = await page.getByRole("status", { name: "Shared text" }).innerText();
   await button("Close").click();
   const link = await readCrewLink(page);
   expect(sharedText).toContain(link);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(link);
 
   const crew = await (await openDevice()).newPage();
   await crew.goto(link);

@@ -1,6 +1,7 @@
 import { BAND_COLOURS } from "@crownline/core/flight/bands";
 import { STALE_COLOUR } from "@crownline/mobile/services/scene/groupFlights";
 import type { Page } from "@playwright/test";
+import { flyCrowd } from "./support/crowd";
 import { CLIMB, lineColours, startRecording, testFlight } from "./support/flying";
 import { expect, expectAccessible, test } from "./support/harness";
 import { chooseOverlayFile } from "./support/overlays";
@@ -72,6 +73,27 @@ test("before take-off a second pilot fills in the bands, and is found from the l
   await expectAccessible(page);
   await button(/^Blue Two, \d+ m, [67]\.\d km at 0\d\d°, \d+ s ago$/).click();
   await expect(marker).toBeInViewport();
+});
+
+test("a crowd shows every balloon and a few names, and any name on request", async ({
+  openPilot,
+  stack,
+}) => {
+  const { page, button, planFlight } = await openPilot({ conditions: { speed: 5 } });
+  const readings = testFlight(CLIMB);
+  await planFlight(readings);
+  await startRecording(page, { groupCode: "CROWD" });
+  const startedAt = stack.clock.now();
+  page.on("close", await flyCrowd(stack, { groupCode: "CROWD", size: 25, readings, startedAt }));
+  const markers = page.getByRole("img", { name: /^Balloon \d+,/ });
+  await expect(markers).toHaveCount(25);
+  await expect(markers.filter({ hasText: "Balloon" })).toHaveCount(6);
+
+  const hemmedIn = page.getByRole("img", { name: /^Balloon 2,/ });
+  await expect(hemmedIn).toHaveText("");
+  await button("Pilots nearby").click();
+  await button(/^Balloon 2,/).click();
+  await expect(hemmedIn).toHaveText(/^Balloon 2\s*\d+ m$/);
 });
 
 test("a target gets the band that passes closest, or word that none goes that way", async ({

@@ -28,7 +28,7 @@ const STATUS_WORDS = {
 type Props = {
   pilots: readonly PilotInView[];
   here: Position | null;
-  onChoose: (position: Position) => void;
+  onChoose: (pilot: PilotInView) => void;
   onClose: () => void;
 };
 
@@ -78,7 +78,7 @@ export const GroupSheet = ({ pilots, here, onChoose, onClose }: Props) => {
               <Touchable
                 key={pilotId}
                 aria-label={[name, altitude, ...detail].join(", ")}
-                onPress={() => onChoose(position)}
+                onPress={() => onChoose(pilot)}
                 style={styles.row}
               >
                 <BandSwatch

@@ -45,6 +45,7 @@ export const LiveMap = () => {
   const here = useOwnPosition(recording);
   const overlays = useOverlayShapes(here);
   const [tapped, setTapped] = useState<TappedShape | null>(null);
+  const [chosenId, setChosenId] = useState<string | null>(null);
 
   const [screen, onScreenLayout] = useSize();
   const [head, onHeadLayout] = useSize();
@@ -67,6 +68,8 @@ export const LiveMap = () => {
         overlays={overlays}
         here={here}
         target={target}
+        chosenId={chosenId}
+        zoom={view.zoom}
         camera={view.camera}
         onPan={view.onPan}
         onViewportChange={(viewport) => {
@@ -74,7 +77,10 @@ export const LiveMap = () => {
           overlays.onViewportChange(viewport);
         }}
         onPress={(position) => setTapped(overlays.shapeAt(position))}
-        onMarkerPress={(id) => setTapped(overlays.shapeOfMarker(id))}
+        onMarkerPress={(id) => {
+          setChosenId(id);
+          setTapped(overlays.shapeOfMarker(id));
+        }}
         onLongPress={steerTo}
       />
       <View
@@ -97,7 +103,10 @@ export const LiveMap = () => {
           here={here}
           isFollowing={view.isFollowing}
           onFollow={view.follow}
-          onLookAt={(centre) => view.lookAt({ centre })}
+          onChoosePilot={({ pilotId, position }) => {
+            setChosenId(pilotId);
+            view.lookAt({ centre: position });
+          }}
         />
         <View style={styles.stack}>
           {recording?.stopsAt ? (

@@ -5,6 +5,7 @@ import { useFlightSheet } from "../../hooks/useFlightSheet";
 import { useLocationAccess } from "../../hooks/useLocationAccess";
 import { useRequestLocation } from "../../hooks/useRequestLocation";
 import { useSize } from "../../hooks/useSize";
+import type { PilotInView } from "../../services/scene/groupFlights";
 import type { Scene } from "../../services/scene/scene";
 import { TARGET } from "../../theme/tokens";
 import { MapButton } from "../map/MapButton";
@@ -21,7 +22,7 @@ type Props = {
   here: Position | null;
   isFollowing: boolean;
   onFollow: () => void;
-  onLookAt: (centre: Position) => void;
+  onChoosePilot: (pilot: PilotInView) => void;
 };
 
 /** The legend and the map's buttons, fitted to the room that the banners leave. */
@@ -30,7 +31,7 @@ export const MapTools = ({
   here,
   isFollowing,
   onFollow,
-  onLookAt,
+  onChoosePilot,
 }: Props) => {
   const access = useLocationAccess();
   const asking = useRequestLocation();
@@ -45,9 +46,9 @@ export const MapTools = ({
     if (access === "notAsked") asking.mutate();
     onFollow();
   };
-  const lookAtPilot = (position: Position) => {
+  const lookAtPilot = (pilot: PilotInView) => {
     closeSheet();
-    onLookAt(position);
+    onChoosePilot(pilot);
   };
 
   return (

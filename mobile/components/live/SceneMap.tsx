@@ -1,15 +1,13 @@
 import { bearingDeg } from "@crownline/core/flight/geo";
 import type { Position } from "@crownline/core/flight/track";
 import type { Target } from "@crownline/core/records/target";
-import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSettings } from "../../hooks/useSettings";
-import { useUnits } from "../../hooks/useUnits";
 import type { Scene } from "../../services/scene/scene";
 import type { MapViewProps } from "../../types/map";
 import { BaseMap } from "../map/BaseMap";
-import { balloonMarker, minuteMarker, pilotMarker, targetMarker, youMarker } from "./markers";
+import { balloonMarker, minuteMarker, targetMarker, youMarker } from "./markers";
+import { usePilotMarkers } from "./usePilotMarkers";
 
 type Drawn = "lineBatches" | "polygons" | "markers";
 
@@ -18,17 +16,15 @@ type Props = Omit<MapViewProps, "mapType" | "tileLayers" | Drawn> & {
   overlays: Required<Pick<MapViewProps, Drawn>>;
   here: Position | null;
   target: Target | null;
+  zoom: number;
+  /** The marker that was last tapped, or the pilot picked from the list. */
+  chosenId: string | null;
 };
 
 /** The map under the Live Map's controls: overlays, tracks and everything that marks a place. */
-export const SceneMap = ({ scene, overlays, here, target, ...map }: Props) => {
+export const SceneMap = ({ scene, overlays, here, target, zoom, chosenId, ...map }: Props) => {
   const { bottom } = useSafeAreaInsets();
-  const { altitude } = useUnits();
-  const { bandHeightM } = useSettings();
-  const pilotMarkers = useMemo(
-    () => scene.pilots.map((pilot) => pilotMarker(pilot, altitude, bandHeightM)),
-    [scene.pilots, altitude, bandHeightM],
-  );
+  const pilotMarkers = usePilotMarkers(scene.pilots, { here, zoom, chosenId });
 
   const markers = [
     ...overlays.markers,

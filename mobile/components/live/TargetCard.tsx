@@ -1,7 +1,9 @@
 import { formatAge, formatDirection, formatQuantity } from "@crownline/core/display/figures";
 import { formatRange } from "@crownline/core/display/formatRange";
 import type { Steering } from "@crownline/core/flight/steering";
+import { MINUTE_MS } from "@crownline/core/time";
 import { StyleSheet, View } from "react-native";
+import { useNow } from "../../hooks/useNow";
 import { useUnits } from "../../hooks/useUnits";
 import { RADIUS, TARGET } from "../../theme/tokens";
 import { Card } from "../ui/Card";
@@ -12,12 +14,15 @@ import { BandSwatch } from "./BandSwatch";
 
 /** Nearer than the winds can be measured. */
 const OVERHEAD_M = 10;
+const OLD_READING_MS = 15 * MINUTE_MS;
 
 type Props = { name: string; steering: Steering | null; hasWinds: boolean; onClear: () => void };
 
 export const TargetCard = ({ name, steering, hasWinds, onClear }: Props) => {
   const units = useUnits();
   const pass = steering?.closest;
+  const now = useNow();
+  const readingAgeMs = now - (pass?.wind.measuredAt ?? now);
   const advice = pass
     ? [
         formatQuantity(pass.wind.fromAltM, units.altitude),
@@ -51,6 +56,7 @@ export const TargetCard = ({ name, steering, hasWinds, onClear }: Props) => {
             style={styles.fill}
           >
             {advice}
+            {readingAgeMs > OLD_READING_MS && ` · measured ${formatAge(readingAgeMs)} ago`}
           </Words>
         </View>
       </View>

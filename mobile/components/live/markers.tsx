@@ -1,25 +1,23 @@
-import { formatQuantity } from "@crownline/core/display/figures";
 import { LIGHT_PALETTE } from "@crownline/core/display/palette";
-import type { Unit } from "@crownline/core/display/units";
-import { bandAt, colourOfBand } from "@crownline/core/flight/bands";
 import type { ProjectionMark } from "@crownline/core/flight/projection";
 import type { Position } from "@crownline/core/flight/track";
 import type { Target } from "@crownline/core/records/target";
 import { StyleSheet, Text, View } from "react-native";
-import { type PilotInView, STALE_COLOUR } from "../../services/scene/groupFlights";
 import { TARGET_COLOUR } from "../../services/scene/scene";
+import { BALLOON, DOT } from "../../services/scene/tagPlaces";
 import { FONT } from "../../theme/tokens";
 import type { MapMarker } from "../../types/map";
 import { Mark } from "../ui/Mark";
 
 // The map is pale in dark mode too.
-const { card: WHITE, ink: INK, muted: MUTED, primary: BLUE } = LIGHT_PALETTE;
+const { card: WHITE, ink: INK, primary: BLUE } = LIGHT_PALETTE;
 const CENTRE = { x: 0.5, y: 0.5 };
-const BALLOON = { width: 33, height: 44 };
-const DOT = { width: 18, height: 18 };
 const RING = { width: 30, height: 30 };
 const MINUTE_MARK = { width: 40, height: 25, dot: 11 };
-const TAG = { height: 22, gap: 3, maxNameWidth: 120, characterWidth: 8 };
+
+export const Dot = ({ colour }: { colour: string }) => (
+  <View style={[styles.dot, { backgroundColor: colour }]} />
+);
 
 export const balloonMarker = (position: Position): MapMarker => ({
   id: "balloon",
@@ -35,7 +33,7 @@ export const youMarker = (position: Position): MapMarker => ({
   id: "you",
   position,
   label: "Your position",
-  face: <View style={[styles.dot, { backgroundColor: BLUE }]} />,
+  face: <Dot colour={BLUE} />,
   faceKey: "you",
   size: DOT,
   anchor: CENTRE,
@@ -83,40 +81,6 @@ export const minuteMarker = (
   };
 };
 
-export const pilotMarker = (pilot: PilotInView, unit: Unit, bandHeightM: number): MapMarker => {
-  const { pilotId, name, position, status, stale } = pilot;
-  const reading = status === "landed" ? "landed" : formatQuantity(position.altM, unit);
-  const colour = stale ? STALE_COLOUR : colourOfBand(bandAt(position.altM, bandHeightM));
-  const label = `${name}, ${reading}${stale ? ", no recent position" : ""}`;
-  const nameWidth = Math.min(TAG.maxNameWidth, name.length * TAG.characterWidth);
-  const size = {
-    width: nameWidth + (reading.length + 2) * TAG.characterWidth,
-    height: TAG.height + TAG.gap + DOT.height,
-  };
-  const text = [styles.tagText, { color: stale ? MUTED : INK }];
-  return {
-    id: pilotId,
-    position,
-    label,
-    face: (
-      <View style={[styles.pilot, size]}>
-        <View style={styles.tag}>
-          <Text allowFontScaling={false} numberOfLines={1} style={[text, styles.name]}>
-            {name}
-          </Text>
-          <Text allowFontScaling={false} style={text}>
-            {reading}
-          </Text>
-        </View>
-        <View style={[styles.dot, { backgroundColor: colour }]} />
-      </View>
-    ),
-    faceKey: `${label} ${colour}`,
-    size,
-    anchor: { x: 0.5, y: 1 - DOT.height / 2 / size.height },
-  };
-};
-
 const styles = StyleSheet.create({
   dot: { ...DOT, borderRadius: DOT.width / 2, borderWidth: 2.5, borderColor: WHITE },
   ring: {
@@ -146,19 +110,4 @@ const styles = StyleSheet.create({
     backgroundColor: WHITE,
   },
   minutes: { fontFamily: FONT.bold, fontSize: 13, lineHeight: 17, color: INK },
-  pilot: { alignItems: "center", gap: TAG.gap },
-  tag: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    maxWidth: "100%",
-    height: TAG.height,
-    paddingHorizontal: 8,
-    borderRadius: TAG.height / 2,
-    borderWidth: 1,
-    borderColor: LIGHT_PALETTE.rule,
-    backgroundColor: WHITE,
-  },
-  tagText: { flexShrink: 0, fontFamily: FONT.semiBold, fontSize: 13 },
-  name: { flexShrink: 1 },
 });

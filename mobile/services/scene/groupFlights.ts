@@ -18,6 +18,28 @@ const greyed = ({ id, lines }: LineBatch): LineBatch => ({
   lines: lines.map((line) => (line.level === "group" ? { ...line, colour: STALE_COLOUR } : line)),
 });
 
+/** Among more outlined tracks than this, pilots lose their own. */
+const MOST_OUTLINED = 5;
+const CROWD_LINE_WIDTH = 2;
+const thinBatches = new WeakMap<LineBatch, LineBatch>();
+
+const thinned = (batch: LineBatch): LineBatch => {
+  const thin = thinBatches.get(batch) ?? {
+    id: batch.id,
+    lines: batch.lines.flatMap((line) =>
+      line.level === "group" ? { ...line, width: CROWD_LINE_WIDTH } : [],
+    ),
+  };
+  thinBatches.set(batch, thin);
+  return thin;
+};
+
+/** A crowd's tracks are thin and have no outline, which also halves the lines on the map. */
+export const groupTracks = (pilots: readonly PilotInView[]): LineBatch[] => {
+  const batches = pilots.flatMap((pilot) => pilot.batches);
+  return pilots.length > MOST_OUTLINED ? batches.map(thinned) : batches;
+};
+
 const samplesAfter = (trail: readonly TrackSample[], t: number) => {
   let start = trail.length;
   while ((trail[start - 1]?.t ?? -Infinity) > t) start--;

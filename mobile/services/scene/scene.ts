@@ -6,7 +6,7 @@ import type { Position, TrackPoint } from "@crownline/core/flight/track";
 import type { LineBatch, MapLine } from "../../types/map";
 import type { GroupPilot } from "../live/types";
 import type { Recording } from "../recorder/types";
-import { createGroupFlights, type PilotInView } from "./groupFlights";
+import { createGroupFlights, groupTracks, type PilotInView } from "./groupFlights";
 import { createOwnFlight } from "./ownFlight";
 
 /** A band that the track passes through, or whose wind the group has measured. */
@@ -73,7 +73,7 @@ export const createSceneBuilder = (bandHeightM: number) => {
       viewed = group;
       pilots = viewGroup(group);
       airborne = pilots.filter(({ status }) => status === "flying");
-      groupBatches = pilots.flatMap(({ batches }) => batches);
+      groupBatches = groupTracks(pilots);
     }
     const here = recording.latest;
     if (!here) return { ...emptyScene(recording), pilots, lineBatches: groupBatches };

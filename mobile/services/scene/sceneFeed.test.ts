@@ -101,6 +101,30 @@ test("another pilot's track is coloured, grey while they are silent, and leaves 
   expect(await coloursWith()).toEqual([]);
 });
 
+test("a crowd's tracks keep their colours, lose their outlines, and are not drawn again", async () => {
+  const { group, openMap, blueTwo } = await startFlight();
+  const map = openMap();
+  const crowd = Array.from({ length: 25 }, (_, index) => ({ ...blueTwo, pilotId: `${index}` }));
+  group.setState(crowd, true);
+  const scene = await map.look();
+  expect(coloursAt(scene, "group")).toEqual(BAND_COLOURS.slice(0, 4));
+  expect(coloursAt(scene, "groupOutline")).toEqual([]);
+
+  group.setState(crowd.slice(0, 24), true);
+  expect((await map.look()).lineBatches[0]).toBe(scene.lineBatches[0]);
+  group.setState(crowd.slice(0, 2), true);
+  expect(coloursAt(await map.look(), "groupOutline")).toHaveLength(1);
+});
+
+test("there is no projection from a fix that has grown old", async () => {
+  const { rig, openMap, plan } = await startFlight();
+  const map = openMap();
+  await rig.feed(plan([STAND, CLIMB]));
+  rig.clock.advance(20_000);
+  await rig.recorder.tick();
+  expect(await map.look()).toMatchObject({ recording: { phase: "flying" }, marks: [] });
+});
+
 test("nothing is drawn in the background, and nothing is missing on return", async () => {
   const { rig, group, openMap, plan, blueTwo } = await startFlight();
   const map = openMap();
