@@ -21,6 +21,12 @@ test("figures follow the units", () => {
   expect(temperature.toStored(212)).toBe(100);
 });
 
+test("pressures are written as pilots write them", () => {
+  const { pressure, altitude } = unitsFor("metric");
+  expect(formatQuantity(1013.25, pressure)).toBe("1013 hPa");
+  expect(formatQuantity(1013.25, altitude)).toBe("1,013 m");
+});
+
 test("rounding gives no minus zero, 360° or 60 minutes", () => {
   expect(formatValue(-0.2, unitsFor("metric").altitude)).toBe("0");
   expect(formatDirection(359.7)).toBe("000°");

@@ -6,12 +6,15 @@ import type { Unit } from "./units";
 export const NO_FIGURE = "—";
 
 // Making a formatter costs far more than using one.
-const formatters: Intl.NumberFormat[] = [];
+const groupedFormatters: Intl.NumberFormat[] = [];
+const ungroupedFormatters: Intl.NumberFormat[] = [];
 
-export const formatNumber = (value: number, decimals = 0): string => {
+export const formatNumber = (value: number, decimals = 0, ungrouped = false): string => {
+  const formatters = ungrouped ? ungroupedFormatters : groupedFormatters;
   formatters[decimals] ??= new Intl.NumberFormat(undefined, {
     minimumFractionDigits: decimals,
     maximumFractionDigits: decimals,
+    useGrouping: !ungrouped,
   });
   const roundsToZero = Math.abs(value) < 0.5 / 10 ** decimals;
   return formatters[decimals].format(roundsToZero ? 0 : value);
@@ -19,7 +22,9 @@ export const formatNumber = (value: number, decimals = 0): string => {
 
 /** "1,902" */
 export const formatValue = (stored: number | null | undefined, unit: Unit): string =>
-  typeof stored === "number" ? formatNumber(unit.fromStored(stored), unit.decimals) : NO_FIGURE;
+  typeof stored === "number"
+    ? formatNumber(unit.fromStored(stored), unit.decimals, unit.ungrouped)
+    : NO_FIGURE;
 
 /** "1,902 km" */
 export const formatQuantity = (stored: number, unit: Unit): string =>

@@ -2,6 +2,8 @@
 export type Unit = {
   symbol: string;
   decimals: number;
+  /** Written with no thousands separator. */
+  ungrouped?: boolean;
   fromStored: (stored: number) => number;
   toStored: (shown: number) => number;
 };
@@ -16,6 +18,8 @@ const unit = (symbol: string, decimals: number, storedPerUnit = 1, zero = 0): Un
 const FOOT_M = 0.3048;
 const MILE_M = 1609.344;
 
+const HECTOPASCALS: Unit = { ...unit("hPa", 0), ungrouped: true };
+
 const METRIC = {
   altitude: unit("m", 0),
   distance: unit("km", 1, 1000),
@@ -24,7 +28,7 @@ const METRIC = {
   mass: unit("kg", 0),
   volume: unit("m³", 0),
   temperature: unit("°C", 0),
-  pressure: unit("hPa", 0),
+  pressure: HECTOPASCALS,
   rain: unit("mm", 1),
 };
 

@@ -7,10 +7,14 @@ import { number, string } from "yup";
 type Range = { min: number; max: number };
 
 // Rounded inwards, so that the limits named are themselves accepted.
-const describeRange = ({ fromStored, decimals, symbol }: Unit, { min, max }: Range) => {
+const describeRange = ({ fromStored, decimals, ungrouped, symbol }: Unit, { min, max }: Range) => {
   const steps = 10 ** decimals;
   const show = (stored: number, round: (value: number) => number) =>
-    formatNumber(round(Number((fromStored(stored) * steps).toFixed(6))) / steps, decimals);
+    formatNumber(
+      round(Number((fromStored(stored) * steps).toFixed(6))) / steps,
+      decimals,
+      ungrouped,
+    );
   return `Enter ${show(min, Math.ceil)} to ${show(max, Math.floor)} ${symbol}`;
 };
 
