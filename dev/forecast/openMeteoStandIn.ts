@@ -30,7 +30,7 @@ const weatherAt = (place: Position, t: number): Record<string, number> => {
     [`wind_speed_${level}`]: rounded(speedMs * (1 + 0.2 * front + 0.25 * eddy), 2),
     [`wind_direction_${level}`]: compassDegrees(Math.round(fromDeg + swingDeg * eddy + 8 * front)),
   });
-  const qnhHpa = 1017 - 5 * front - north;
+  const qnhHpa = 1017 - 5 * front - Math.sin(north);
   const raisedM = Math.round((qnhHpa - 1013.25) * 8.3);
   return {
     ...wind("10m", 1.6 + 2.2 * thermals, 155, 24),

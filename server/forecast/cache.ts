@@ -32,14 +32,19 @@ export const createForecastCache = (options: ForecastOptions, log: Log) => {
       refresh(cell, asker),
       sleep<Shortfall>(patienceMs, "sourceFailed", { ref: false }),
     ]);
-    return typeof outcome === "string" ? (old ?? outcome) : outcome;
+    if (typeof outcome === "string") return old ?? outcome;
+    memory.set(outcome.cell, outcome);
+    return outcome;
   };
 
   return async (places: Position[], asker: Asker): Promise<(CachedForecast | Shortfall)[]> => {
     const cells = new Map(places.map(cellAt).map((cell) => [cellKey(cell), cell]));
     const notInMemory = [...cells.keys()].filter((key) => !recall(key, FRESH_FOR_MS));
     if (notInMemory.length > 0) {
-      for (const stored of await forecastStore.read(notInMemory)) memory.set(stored.cell, stored);
+      const stored = await forecastStore
+        .read(notInMemory)
+        .catch((err: unknown) => void log.error({ err }, "The forecast cache failed"));
+      for (const forecast of stored ?? []) memory.set(forecast.cell, forecast);
     }
     return Promise.all(
       [...cells].map(([key, cell]) => recall(key, FRESH_FOR_MS) ?? refreshOrFallBack(cell, asker)),
