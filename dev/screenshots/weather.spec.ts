@@ -1,4 +1,10 @@
-import { failForecasts, putLevelBelowGround, windArrows } from "../../test/browser/support/weather";
+import type { Route } from "@playwright/test";
+import {
+  failForecasts,
+  FORECAST_REQUESTS,
+  putLevelBelowGround,
+  windArrows,
+} from "../../test/browser/support/weather";
 import { shoot, test } from "./scene";
 
 test("weather", async ({ openPilot }) => {
@@ -20,8 +26,12 @@ test("weather that cannot be shown", async ({ openPilot }) => {
   const pilot = await openPilot({ path: "/weather", conditions: { permissionAsked: false } });
   const { page, button } = pilot;
   await shoot(page, "weather-no-location");
-  await failForecasts(page);
+  const asked = new Promise<Route>((hold) => void page.route(FORECAST_REQUESTS, hold));
   await button("Use my position").click();
+  const request = await asked;
+  await shoot(page, "weather-loading");
+  await failForecasts(page);
+  await request.abort();
   await button("Try again").waitFor();
   await shoot(page, "weather-failed");
   await putLevelBelowGround(page, "925hPa");

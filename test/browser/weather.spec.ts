@@ -40,7 +40,7 @@ test("arrows follow the level and the time with no further request, and a tap op
   await expectAccessible(page);
   await page.getByRole("radio", { name: "On the ground" }).click();
   await expect(
-    page.getByRole("radio", { checked: true, name: /Gusts: \d+ kt.*QNH: 1,?0\d\d hPa/ }),
+    page.getByRole("radio", { checked: true, name: /Gusts: \d+ kt.*QNH: 10\d\d hPa/ }),
   ).toBeVisible();
   await page.getByRole("radiogroup", { name: "Hours" }).hover();
   await expect(async () => {
@@ -50,6 +50,37 @@ test("arrows follow the level and the time with no further request, and a tap op
 
   expect(requests).toHaveLength(2);
   expect(requests.join(), "nothing finer than the grid").not.toMatch(/\.\d([1-46-9]|\d\d)/);
+});
+
+test("a wind from the west is drawn and worded as a drift to the east", async ({ openPilot }) => {
+  const { page, button } = await openPilot();
+  await alterForecasts(page, (key, value) => (key === "fromDeg" ? 270 : value));
+  await button("Weather").click();
+  await expect(page.getByRole("status")).toContainText(/to 090°.*From 270°/);
+  await expect(page.getByText("Arrows: your drift at 10 m above the ground")).toBeVisible();
+  const tipFromMiddle = await windArrows(page)
+    .first()
+    .locator("path")
+    .evaluate((arrow: SVGPathElement) => {
+      const tip = arrow.getPointAtLength(0).matrixTransform(arrow.getScreenCTM() ?? undefined);
+      const { x, y, width, height } = arrow.getBoundingClientRect();
+      return { east: tip.x - x - width / 2, south: tip.y - y - height / 2 };
+    });
+  expect(tipFromMiddle.east).toBeGreaterThan(20);
+  expect(tipFromMiddle.south).toBeCloseTo(0, 0);
+});
+
+test("arrows that are older than the middle's forecast give their own age", async ({
+  openPilot,
+  stack,
+}) => {
+  const { page, button } = await openPilot();
+  const fetchedAt = toIso(stack.clock.now() - 9.2 * HOUR_MS);
+  await alterForecasts(page, (key, value) =>
+    key === "forecasts" ? (value as object[]).map((each) => ({ ...each, fetchedAt })) : value,
+  );
+  await button("Weather").click();
+  await expect(page.getByText("Some arrows are from 9 h ago")).toBeVisible();
 });
 
 test("a level below the ground says so and shows no wind", async ({ openPilot }) => {

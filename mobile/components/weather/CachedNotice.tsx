@@ -1,6 +1,7 @@
 import { formatQuantity } from "@crownline/core/display/figures";
 import { distanceM } from "@crownline/core/flight/geo";
 import type { Position } from "@crownline/core/flight/track";
+import type { Forecast } from "@crownline/core/protocol/forecast";
 import { FRESH_FOR_MS } from "@crownline/core/weather/grid";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { ForecastState } from "../../hooks/useForecast";
@@ -33,4 +34,21 @@ export const CachedNotice = ({ state: { forecast, busy }, cell, now, style }: Pr
       style={style}
     />
   );
+};
+
+type ArrowsProps = Pick<Props, "now" | "style"> & {
+  field: readonly Forecast[];
+  spot: Forecast | null;
+  failed: boolean;
+};
+
+/** Each arrow is cached by itself, so some can be far older than the age given for the spot. */
+export const ArrowsNotice = ({ field, spot, failed, now, style }: ArrowsProps) => {
+  const [oldest] = [...field].sort((a, b) => Date.parse(a.fetchedAt) - Date.parse(b.fetchedAt));
+  const statedAt = spot ? Date.parse(spot.fetchedAt) : now;
+  if (oldest && statedAt - Date.parse(oldest.fetchedAt) > OLD_AFTER_MS) {
+    const title = `Some arrows are from ${describeAge(oldest, now)}`;
+    return <Notice kind="warning" title={title} style={style} />;
+  }
+  return failed && <Notice kind="warning" title="Could not update the arrows yet" style={style} />;
 };

@@ -99,6 +99,11 @@ export const HourlyForecast = ({ cell, opensAt }: Props) => {
           onChoose={setChosenTime}
         />
         <View style={[styles.foot, { borderColor: palette.rule }]}>
+          <Words kind="fine" centred>
+            {aloft
+              ? "Arrows show your drift. Heights of hPa levels are above sea level."
+              : "Gusts and rain are for the hour before the time shown."}
+          </Words>
           <Provenance forecast={forecast} now={now} />
         </View>
       </View>
@@ -109,5 +114,5 @@ export const HourlyForecast = ({ cell, opensAt }: Props) => {
 const styles = StyleSheet.create({
   page: { ...COLUMN, flex: 1 },
   head: { paddingHorizontal: GUTTER, paddingTop: 8, gap: 8 },
-  foot: { paddingHorizontal: GUTTER, paddingVertical: 5, borderTopWidth: 1 },
+  foot: { paddingHorizontal: GUTTER, paddingVertical: 5, gap: 2, borderTopWidth: 1 },
 });

@@ -4,6 +4,7 @@ import { HOURS_AHEAD, type SunEvent, sunEventsBetween } from "@crownline/core/we
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { usePalette } from "../../theme/palette";
 import { GUTTER } from "../../theme/tokens";
 import { formatDay } from "../../utils/dates";
 import { Words } from "../ui/Words";
@@ -11,7 +12,8 @@ import { ColumnHeads, HourRow } from "./HourRow";
 import { SunRow } from "./SunRow";
 import type { Column } from "./tableColumns";
 
-type Entry = { t: number; hour: ForecastHour; day: string | null; sun: SunEvent[] };
+/** A string is a day's heading. */
+type Entry = string | { t: number; hour: ForecastHour; sun: SunEvent[] };
 
 const entriesOf = (forecast: Forecast, from: number): Entry[] => {
   const to = from + HOURS_AHEAD * HOUR_MS;
@@ -19,12 +21,10 @@ const entriesOf = (forecast: Forecast, from: number): Entry[] => {
   return forecast.hourly
     .map((hour) => ({ t: Date.parse(hour.t), hour }))
     .filter(({ t }) => t >= from && t <= to)
-    .map(({ t, hour }, index) => ({
-      t,
-      hour,
-      day: index === 0 || formatDay(t) !== formatDay(t - HOUR_MS) ? formatDay(t) : null,
-      sun: sun.filter((event) => event.t >= t && event.t < t + HOUR_MS),
-    }));
+    .flatMap(({ t, hour }, index) => [
+      ...(index === 0 || formatDay(t) !== formatDay(t - HOUR_MS) ? [formatDay(t)] : []),
+      { t, hour, sun: sun.filter((event) => event.t >= t && event.t < t + HOUR_MS) },
+    ]);
 };
 
 type Props = {
@@ -37,29 +37,47 @@ type Props = {
 
 /** Fills its parent, and opens at the chosen hour. */
 export const HourlyTable = ({ forecast, columns, from, t, onChoose }: Props) => {
+  const palette = usePalette();
   const entries = useMemo(() => entriesOf(forecast, from), [forecast, from]);
-  const [firstShown] = useState(() => Math.max(0, entries.findIndex((entry) => entry.t === t) - 1));
+  const headings = useMemo(
+    () => entries.flatMap((entry, index) => (typeof entry === "string" ? index : [])),
+    [entries],
+  );
+  const [firstShown] = useState(() =>
+    Math.max(0, entries.findIndex((entry) => typeof entry !== "string" && entry.t === t) - 2),
+  );
   return (
     <View role="radiogroup" aria-label="Hours" style={styles.table}>
       <ColumnHeads columns={columns} />
       <FlashList
         data={entries}
-        keyExtractor={({ hour }) => hour.t}
+        keyExtractor={(entry) => (typeof entry === "string" ? entry : entry.hour.t)}
+        getItemType={(entry) => typeof entry}
+        stickyHeaderIndices={headings}
         initialScrollIndex={firstShown}
-        contentContainerStyle={styles.rows}
-        renderItem={({ item }) => (
-          <>
-            {item.day !== null && (
-              <Words kind="label" tone="primary" style={styles.day}>
-                {item.day}
-              </Words>
-            )}
-            <HourRow hour={item.hour} columns={columns} chosen={item.t === t} onChoose={onChoose} />
-            {item.sun.map((event) => (
-              <SunRow key={event.kind} {...event} />
-            ))}
-          </>
-        )}
+        renderItem={({ item }) =>
+          typeof item === "string" ? (
+            <Words
+              kind="label"
+              tone="primary"
+              style={[styles.day, { backgroundColor: palette.card }]}
+            >
+              {item}
+            </Words>
+          ) : (
+            <View style={styles.hour}>
+              <HourRow
+                hour={item.hour}
+                columns={columns}
+                chosen={item.t === t}
+                onChoose={onChoose}
+              />
+              {item.sun.map((event) => (
+                <SunRow key={event.kind} {...event} />
+              ))}
+            </View>
+          )
+        }
       />
     </View>
   );
@@ -67,6 +85,6 @@ export const HourlyTable = ({ forecast, columns, from, t, onChoose }: Props) => 
 
 const styles = StyleSheet.create({
   table: { flex: 1 },
-  rows: { paddingHorizontal: GUTTER },
-  day: { paddingTop: 10, paddingBottom: 4 },
+  hour: { paddingHorizontal: GUTTER },
+  day: { paddingHorizontal: GUTTER, paddingVertical: 6 },
 });

@@ -15,27 +15,25 @@ import { useUnits } from "../../hooks/useUnits";
 import { useWeatherCamera } from "../../hooks/useWeatherCamera";
 import { useWindField } from "../../hooks/useWindField";
 import { usePalette } from "../../theme/palette";
-import { COLUMN, GAP, RADIUS, SHADOW } from "../../theme/tokens";
+import { COLUMN, GAP, SHADOW } from "../../theme/tokens";
 import type { MapViewport } from "../../types/map";
-import { formatDay, formatTime } from "../../utils/dates";
 import { launchParams } from "../../utils/launchParams";
 import { BaseMap } from "../map/BaseMap";
 import { ActionButton } from "../ui/ActionButton";
 import { Icon } from "../ui/Icon";
 import { IconAction } from "../ui/IconAction";
-import { Notice } from "../ui/Notice";
 import { Screen } from "../ui/Screen";
 import { Segments } from "../ui/Segments";
-import { Words } from "../ui/Words";
-import { CachedNotice } from "./CachedNotice";
+import { ArrowsNotice, CachedNotice } from "./CachedNotice";
 import { Crosshair } from "./Crosshair";
+import { MapCaption } from "./MapCaption";
 import { NoForecast } from "./NoForecast";
 import { SpotSummary } from "./SpotSummary";
 import { StatusRow } from "./StatusRow";
 import { Provenance } from "./Provenance";
 import { TimeSlider } from "./TimeSlider";
 import { windMarkers } from "./windMarkers";
-import { nameLevel, placeLevel } from "./windWords";
+import { describeArrows, nameLevel, placeLevel } from "./windWords";
 
 /** Places that are only passed on the way to another cost no quota. */
 const MAP_REST_MS = 500;
@@ -127,16 +125,19 @@ export const WeatherMap = () => {
           />
         )}
         <View style={styles.overMap}>
-          <View style={[styles.time, { backgroundColor: palette.card }]}>
-            <Words kind="strong">{t === from ? "This hour" : formatDay(t)}</Words>
-            <Words kind="figure" tone="primary">
-              {formatTime(t)}
-            </Words>
-          </View>
+          <MapCaption
+            t={t}
+            thisHour={t === from}
+            arrows={markers.length > 0 ? describeArrows(level, hour, units) : null}
+          />
           {spotCell && <CachedNotice state={spot} cell={spotCell} now={now} style={SHADOW} />}
-          {fieldFailed && (
-            <Notice kind="warning" title="Could not update the arrows yet" style={SHADOW} />
-          )}
+          <ArrowsNotice
+            field={field ?? []}
+            spot={spot.forecast}
+            failed={fieldFailed}
+            now={now}
+            style={SHADOW}
+          />
         </View>
       </View>
       <View style={[SHADOW, { backgroundColor: palette.card, paddingBottom: bottom + 8 }]}>
@@ -163,16 +164,6 @@ export const WeatherMap = () => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   overMap: { ...COLUMN, position: "absolute", top: 0, padding: 8, gap: 8, pointerEvents: "none" },
-  time: {
-    ...SHADOW,
-    alignSelf: "center",
-    flexDirection: "row",
-    alignItems: "baseline",
-    gap: 8,
-    paddingHorizontal: GAP,
-    paddingVertical: 5,
-    borderRadius: RADIUS.control,
-  },
   invitation: { position: "absolute", bottom: 28, alignSelf: "center" },
   panel: { ...COLUMN, paddingHorizontal: GAP, paddingTop: 6, gap: 4 },
 });

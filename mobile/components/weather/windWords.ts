@@ -31,6 +31,19 @@ export const placeLevel = (
   return wind ? formatQuantity(wind.altM, altitude) : whyNoWind(level, hour);
 };
 
+/** The key to the map's arrows. */
+export const describeArrows = (
+  level: WindLevel,
+  hour: ForecastHour | undefined,
+  units: Units,
+): string => {
+  const key = "Arrows: your drift at";
+  if (level in HEIGHT_ABOVE_GROUND_M) return `${key} ${nameLevel(level, units)} above the ground`;
+  return hour?.winds[level]
+    ? `${key} ${placeLevel(level, hour, units)} above sea level`
+    : `${key} ${nameLevel(level, units)}`;
+};
+
 /** "8 km/h to 335°" */
 export const describeWind = (wind: ForecastWind, { speed }: Units): string =>
   `${formatQuantity(wind.speedMs, speed)} to ${formatDirection(towardsDeg(wind))}`;
