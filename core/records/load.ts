@@ -11,7 +11,7 @@ export const loadDraftSchema = z.object({
   pressureKind: z.enum(["qnh", "field"]),
   qnhHpa: maybe,
   fieldPressureHpa: maybe,
-  /** When the temperature or pressure was last entered or confirmed. */
+  /** The launch time that the temperature and pressure were entered or confirmed for. */
   airCheckedAt: maybe,
   ceilingM: maybe,
   tempAloftC: maybe,

@@ -1,20 +1,29 @@
 import { liftOf, loadWith } from "@crownline/core/flight/lift";
 import { HOUR_MS } from "@crownline/core/time";
 import { openRecorderRig } from "../../test/stand-ins/recorderRig";
+import { saveBalloon } from "./storage/balloons";
 import { findLoad, saveLoad } from "./storage/loads";
 import { passLoadToNextFlight } from "./waitingLoad";
 
-const lift = liftOf(
-  {
-    id: "b",
-    name: "Morning Star",
-    volumeM3: 2600,
-    emptyWeightKg: 250,
-    maxEnvelopeTempC: 100,
-    maxTakeoffMassKg: null,
-  },
-  { ambientTempC: 15, pressureHpa: 1000, elevationM: 100, ceilingM: 900, tempAloftC: null },
-);
+const BALLOON = {
+  id: "b",
+  name: "Morning Star",
+  registration: "",
+  volumeM3: 2600,
+  emptyWeightKg: 250,
+  maxEnvelopeTempC: 100,
+  maxTakeoffMassKg: null,
+  burners: 2,
+  tanks: 3,
+  createdAt: 0,
+};
+const lift = liftOf(BALLOON, {
+  ambientTempC: 15,
+  pressureHpa: 1000,
+  elevationM: 100,
+  ceilingM: 900,
+  tempAloftC: null,
+});
 const waitingLoad = (id, savedAt) => ({
   ...loadWith(lift, { fuelKg: 60, pilotKg: 80, passengersKg: [70] }),
   id,
@@ -22,7 +31,7 @@ const waitingLoad = (id, savedAt) => ({
   savedAt,
 });
 
-const loadOfFlightAfter = async (hours) => {
+const loadOfFlightAfter = async (hours, balloon = null) => {
   const rig = await openRecorderRig();
   const { database, clock, recorder } = rig;
   passLoadToNextFlight(rig);
@@ -30,13 +39,19 @@ const loadOfFlightAfter = async (hours) => {
   await saveLoad(database, waitingLoad("replaced", clock.now()));
   await saveLoad(database, latest);
   clock.advance(hours * HOUR_MS);
-  const flightId = await recorder.start({ balloon: null, passengers: 1 });
+  if (balloon) await saveBalloon(database, balloon);
+  const flightId = await recorder.start({ balloon, passengers: 1 });
   return { found: await findLoad(database, flightId), expected: { ...latest, flightId } };
 };
 
 test("the load saved last joins the next recording", async () => {
   const { found, expected } = await loadOfFlightAfter(10);
   expect(found).toEqual(expected);
+});
+
+test("a load joins a flight in its own balloon, and none in another", async () => {
+  expect((await loadOfFlightAfter(1, BALLOON)).found).toMatchObject({ id: "latest" });
+  expect((await loadOfFlightAfter(1, { ...BALLOON, id: "smaller" })).found).toBeNull();
 });
 
 test("the load of a cancelled flight does not join one days later", async () => {

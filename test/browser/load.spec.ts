@@ -1,5 +1,14 @@
+import { HOUR_MS, toIso } from "@crownline/core/time";
 import { expect, expectAccessible, test } from "./support/harness";
-import { loadField, loadResult, openCalculator, typeCheck3, typeLoad } from "./support/load";
+import {
+  loadField,
+  loadResult,
+  openCalculator,
+  openDemoCalculator,
+  saveToLatestFlightAndOpenIt,
+  typeCheck3,
+  typeLoad,
+} from "./support/load";
 import type { Pilot } from "./support/pilot";
 
 const storedDraft = ({ page }: Pilot) =>
@@ -61,7 +70,7 @@ test("the draft survives a restart and a change of units, and guards its balloon
   await pilot.open("/balloons");
   await button(/Morning Star/).click();
   await button("Delete balloon").click();
-  await expect(page.getByRole("alertdialog")).toContainText(/load/);
+  await expect(page.getByRole("alertdialog")).toContainText("Your draft load uses this balloon");
   await button("Delete").click();
   await expect(page.getByRole("heading", { name: "No balloons yet" })).toBeVisible();
   await pilot.open("/load");
@@ -78,14 +87,38 @@ test("one tap fills in the forecast, once the field's elevation is known", async
   await expect(page.getByText("Enter this first")).toBeVisible();
   await expect(loadField(pilot, "Field elevation")).toBeFocused();
 
-  const temperatureAt = async (elevation: string) => {
+  const temperatureAt = async (elevation: string, answer?: string) => {
     await typeLoad(pilot, { "Field elevation": elevation });
     await button("Fill in from the forecast").click();
+    if (answer) await button(answer).click();
     await expect(page.getByText(`to your field at ${elevation} m`)).toBeVisible();
     await expect(loadField(pilot, "QNH")).toHaveValue(/^10[012]\d/);
     return Number(await loadField(pilot, "Temperature").inputValue());
   };
-  expect((await temperatureAt("100")) - (await temperatureAt("900"))).toBeCloseTo(5.2, -0.6);
+  const low = await temperatureAt("100");
+  expect(low - (await temperatureAt("900", "Yes, fill in"))).toBeCloseTo(5.2, -0.6);
+});
+
+test("air entered for one hour gives no green margin for another", async ({ openPilot, stack }) => {
+  const pilot = await openPilot();
+  const { page, button } = pilot;
+  await openCalculator(pilot);
+  await typeCheck3(pilot);
+  await typeLoad(pilot, { "Field elevation": "100" });
+  await expect.poll(() => storedDraft(pilot)).toContain('"elevationM":100');
+
+  await pilot.open(`/load?lat=52.65&lon=-0.7&t=${toIso(stack.clock.now() + 12 * HOUR_MS)}`);
+  await expect(loadResult(pilot)).toContainText("Perhaps 115 kg to spare");
+  await button("Fill in from the forecast").click();
+  await expect(loadResult(pilot)).toContainText("Limited by lift at the field");
+  await expect
+    .poll(async () => JSON.parse(await storedDraft(pilot)).airCheckedAt)
+    .toBeGreaterThan(stack.clock.now() + HOUR_MS);
+
+  await pilot.open("/load");
+  await expect(loadResult(pilot)).toContainText("Check the temperature and pressure first");
+  await button("Save to a flight").click();
+  await expect(page.getByRole("alertdialog")).toContainText("The margin depends on them");
 });
 
 test("a QNH typed as the pressure at a high field gives no margin", async ({ openPilot }) => {
@@ -119,27 +152,20 @@ test("yesterday's air must be checked before the margin is green", async ({ open
   });
   await pilot.button("Load").click();
   await expect(loadResult(pilot)).toContainText("Check the temperature and pressure first");
-  await pilot.button("I have checked both").click();
+  await pilot.button("I have checked them").click();
   await expect(loadResult(pilot)).toContainText("Limited by lift at the field");
 });
 
 test("a load saved to a flight shows on its page", async ({ openPilot }) => {
   const pilot = await openPilot();
   const { page, button } = pilot;
-  await pilot.loadDemoData(2);
-  await openCalculator(pilot, { Name: "Check Three" });
-  await button(/^Balloon\b/).click();
-  await page.getByRole("radio", { name: "Check Three" }).click();
+  await openDemoCalculator(pilot);
   await typeCheck3(pilot);
+  const verdict = await loadResult(pilot)
+    .getByText(/ to spare$/)
+    .innerText();
   await button("Save to a flight").click();
-  await page.getByRole("dialog").getByRole("button", { name: /·/ }).first().click();
-  await expect(page.getByText("Load saved to the flight")).toBeVisible();
-
-  const flightId = await page.evaluate(async () => {
-    const { database } = await window.simulator.openRuntime();
-    return String(await database.run((_orm, sql) => sql.query("SELECT flight_id FROM loads", [])));
-  });
-  await pilot.open(`/flights/${flightId}`);
-  await expect(page.getByText("115 kg to spare")).toBeVisible();
+  await saveToLatestFlightAndOpenIt(pilot);
+  await expect(page.getByText(verdict)).toBeVisible();
   await expect(page.getByText("Pilot 85 kg · with 70 kg, 65 kg, 80 kg")).toBeVisible();
 });

@@ -1,10 +1,12 @@
 import { formatQuantity } from "@crownline/core/display/figures";
+import { pressureAltitudeM } from "@crownline/core/flight/atmosphere";
 import { STANDARD_QNH_HPA } from "@crownline/core/flight/lift";
 import type { LoadDraft } from "@crownline/core/records/load";
-import { type Control, useController } from "react-hook-form";
+import { type Control, useController, useWatch } from "react-hook-form";
 import { useUnits } from "../../hooks/useUnits";
 import { NumberField } from "../form/NumberField";
 import { Segments } from "../ui/Segments";
+import { FIELD_PRESSURE_HPA } from "./loadRules";
 import { FIELD_LABELS } from "./reckon";
 
 const PRESSURE_KINDS = [
@@ -12,14 +14,21 @@ const PRESSURE_KINDS = [
   { value: "field", label: "Field pressure", detail: "QFE, measured there" },
 ] as const;
 
+const SEA_LEVEL_FROM_HPA = 1005;
+
 type Props = { control: Control<LoadDraft> };
 
 export const AirFields = ({ control }: Props) => {
-  const { temperature, pressure } = useUnits();
+  const { altitude, temperature, pressure } = useUnits();
   const {
     field: { value: kind, onChange: chooseKind },
   } = useController({ control, name: "pressureKind" });
   const name = kind === "qnh" ? "qnhHpa" : "fieldPressureHpa";
+  const fieldHpa = useWatch({ control, name: "fieldPressureHpa" }) ?? NaN;
+  const fieldHint =
+    fieldHpa >= FIELD_PRESSURE_HPA.min && fieldHpa <= FIELD_PRESSURE_HPA.max
+      ? `Usual at ${fieldHpa >= SEA_LEVEL_FROM_HPA ? "sea level" : formatQuantity(pressureAltitudeM(fieldHpa), altitude)}. If your field is much higher, this may be the QNH.`
+      : "Not the QNH, which would overstate the lift.";
   return (
     <>
       <NumberField
@@ -44,7 +53,7 @@ export const AirFields = ({ control }: Props) => {
         hint={
           kind === "qnh"
             ? `If empty, the standard ${formatQuantity(STANDARD_QNH_HPA, pressure)} is used.`
-            : "Not the QNH, which would overstate the lift."
+            : fieldHint
         }
       />
     </>

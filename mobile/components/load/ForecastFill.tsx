@@ -7,10 +7,14 @@ import { useForecastAir } from "../../hooks/useForecastAir";
 import { useNow } from "../../hooks/useNow";
 import { useUnits } from "../../hooks/useUnits";
 import type { Launch } from "../../services/forecast/forecastAir";
+import { askToConfirm } from "../../utils/confirm";
 import { formatDay, formatTime } from "../../utils/dates";
 import { FieldNote } from "../form/FieldNote";
 import { ActionButton } from "../ui/ActionButton";
 import { describeAge } from "../weather/Provenance";
+
+/** Further from the forecast's ground, an elevation may be the last site's, or in the wrong unit. */
+const USUAL_RISE_M = 300;
 
 type Props = { form: UseFormReturn<LoadDraft>; launch: Launch | undefined; onFilled: () => void };
 
@@ -34,7 +38,15 @@ export const ForecastFill = ({
     if (!(await trigger("elevationM", { shouldFocus: true }))) return;
     Keyboard.dismiss();
     mutate(elevationM, {
-      onSuccess: (found) => {
+      onSuccess: async (found) => {
+        const elevationIsRight =
+          Math.abs(elevationM - found.forecastM) <= USUAL_RISE_M ||
+          (await askToConfirm({
+            title: `Is your field at ${formatQuantity(elevationM, altitude)}?`,
+            message: `The forecast has the ground nearby at ${formatQuantity(found.forecastM, altitude)}.`,
+            confirmLabel: "Yes, fill in",
+          }));
+        if (!elevationIsRight) return;
         setValue("pressureKind", "qnh");
         setValue("qnhHpa", found.qnhHpa, { shouldValidate: true });
         setValue("ambientTempC", found.tempC, { shouldValidate: true });

@@ -1,4 +1,3 @@
-import { formatAge } from "@crownline/core/display/figures";
 import type { Balloon } from "@crownline/core/records/balloon";
 import type { LoadDraft } from "@crownline/core/records/load";
 import { HOUR_MS, MINUTE_MS } from "@crownline/core/time";
@@ -13,6 +12,7 @@ import type { Launch } from "../../services/forecast/forecastAir";
 import { usePalette } from "../../theme/palette";
 import { COLUMN, GUTTER, SHADOW } from "../../theme/tokens";
 import { askToConfirm } from "../../utils/confirm";
+import { formatDay, formatTime } from "../../utils/dates";
 import { NumberField } from "../form/NumberField";
 import { SelectField } from "../form/SelectField";
 import { ActionButton } from "../ui/ActionButton";
@@ -27,16 +27,15 @@ import { CeilingFields } from "./CeilingFields";
 import { ForecastFill } from "./ForecastFill";
 import { LoadResult } from "./LoadResult";
 import { loadRules } from "./loadRules";
-import { verdictOnDraft } from "./loadWords";
+import { verdictOn, verdictOnDraft } from "./loadWords";
 import { LoadWorking } from "./LoadWorking";
 import { FIELD_LABELS, freshDraft, reckon } from "./reckon";
 import { SaveLoadSheet } from "./SaveLoadSheet";
 import { WeightFields } from "./WeightFields";
 
-/** The draft outlives the weather that it was made in, and old air must not give a green margin. */
-const AIR_HOLDS_FOR_MS = 3 * HOUR_MS;
+/** A morning can warm by 3 °C in an hour, which costs about 4% of the lift. */
+const AIR_HOLDS_FOR_MS = HOUR_MS;
 
-const AIR_FIELDS = ["ambientTempC", "qnhHpa", "fieldPressureHpa"];
 const CROSS_CHECKED = [
   "elevationM",
   "ambientTempC",
@@ -50,6 +49,12 @@ const START_AGAIN = {
   message: "This empties the calculator. Loads saved to flights are kept.",
   confirmLabel: "Empty it",
   destructive: true,
+};
+
+const SAVE_IN_DOUBT = {
+  title: "Are the temperature and pressure right?",
+  message: "The margin depends on them, and will be saved as sure.",
+  confirmLabel: "They are right",
 };
 
 type Props = { balloons: readonly Balloon[]; saved: LoadDraft | null; launch: Launch | undefined };
@@ -70,13 +75,16 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
   const { control, subscribe, setValue, getValues, getFieldState, trigger, reset, handleSubmit } =
     form;
   const draft = useWatch({ control }) as LoadDraft;
-  const airAgeMs = now - (draft.airCheckedAt ?? now);
-  const airIsOld = airAgeMs > AIR_HOLDS_FOR_MS;
-  const confirmAir = () => setValue("airCheckedAt", now);
+  const launchAt = Math.max(now, launch?.t ?? now);
+  const airAt = draft.airCheckedAt ?? launchAt;
+  const airHolds = Math.abs(launchAt - airAt) < AIR_HOLDS_FOR_MS;
+  const confirmAir = () => setValue("airCheckedAt", launchAt);
+  // The forecast does not fill in the temperature aloft, so it cannot vouch for an old one.
+  const confirmFilledAir = () => (airHolds || draft.tempAloftC === null) && confirmAir();
 
   const afterChange = useEffectEvent((changed = "") => {
-    // A new temperature does not vouch for an old pressure, or the reverse.
-    if (AIR_FIELDS.includes(changed) && !airIsOld) return confirmAir();
+    // A new temperature does not vouch for another day's pressure or another site's elevation.
+    if (changed === "ambientTempC" && airHolds) return confirmAir();
     keepDraft(getValues());
     const seen = CROSS_CHECKED.filter(
       (name) => getFieldState(name).isTouched || getFieldState(name).invalid,
@@ -91,6 +99,14 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
   const reckoning = reckon(draft, rules, balloons);
   const { load } = reckoning;
   const qnhAssumed = draft.pressureKind === "qnh" && draft.qnhHpa === null;
+  const verdict = verdictOnDraft(reckoning, units, airHolds);
+
+  const save = handleSubmit(async () => {
+    Keyboard.dismiss();
+    // A saved load keeps only its figures, and would show a doubtful margin as green.
+    const inDoubt = load && verdictOn(load, units).kind !== verdict.kind;
+    if (!inDoubt || (await askToConfirm(SAVE_IN_DOUBT))) setChoosingFlight(true);
+  });
 
   return (
     <Screen
@@ -106,11 +122,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
       band={
         <View style={[styles.band, { backgroundColor: palette.card }]}>
           <View role="region" aria-label="Result" style={styles.result}>
-            <LoadResult
-              liftKg={reckoning.liftKg}
-              load={load}
-              verdict={verdictOnDraft(reckoning, units, airIsOld)}
-            />
+            <LoadResult liftKg={reckoning.liftKg} load={load} verdict={verdict} />
             <Words kind="fine" tone="muted" centred maxFontSizeMultiplier={1.25}>
               {`${load && qnhAssumed ? "Standard QNH assumed" : "An estimate"}. The flight manual governs.`}
             </Words>
@@ -119,13 +131,13 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
       }
     >
       <Card>
-        {airIsOld && (
+        {!airHolds && (
           <Notice
             kind="warning"
-            title={`This load was started ${formatAge(airAgeMs)} ago`}
-            detail="Check the temperature and pressure, or fill them in from the forecast."
+            title={`These figures are for ${formatDay(airAt)} ${formatTime(airAt)}`}
+            detail="Check the elevation, temperatures and pressure for this flight."
           >
-            <ActionButton label="I have checked both" look="raised" compact onPress={confirmAir} />
+            <ActionButton label="I have checked them" look="raised" compact onPress={confirmAir} />
           </Notice>
         )}
         <SelectField
@@ -145,7 +157,11 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
           unit={units.altitude}
           signed
         />
-        <ForecastFill form={form} launch={launch} onFilled={confirmAir} />
+        <ForecastFill
+          form={form}
+          launch={launch && { ...launch, t: launchAt }}
+          onFilled={confirmFilledAir}
+        />
         <AirFields control={control} />
       </Card>
       <SectionTitle>On board</SectionTitle>
@@ -168,10 +184,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
         label="Save to a flight"
         icon="book-plus-outline"
         look="raised"
-        onPress={handleSubmit(() => {
-          Keyboard.dismiss();
-          setChoosingFlight(true);
-        })}
+        onPress={save}
       />
       {choosingFlight && load && (
         <SaveLoadSheet load={load} onClose={() => setChoosingFlight(false)} />

@@ -21,7 +21,7 @@ const REPLACE = {
 type Props = { load: LoadFigures; onClose: () => void };
 
 export const SaveLoadSheet = ({ load, onClose }: Props) => {
-  const { data: flights = [] } = useFlightsForLoad();
+  const { data: flights = [] } = useFlightsForLoad(load.balloonId);
   const saving = useSaveLoad(load);
 
   const save = (flightId: string | null) =>
@@ -38,7 +38,7 @@ export const SaveLoadSheet = ({ load, onClose }: Props) => {
         <ListRow
           icon="clock-outline"
           title="My next flight"
-          detail="Joins a recording started within 24 hours"
+          detail="In this balloon, within 24 hours"
           disabled={saving.isPending}
           onPress={() => save(null)}
         />

@@ -10,10 +10,13 @@ const AIR_TEMP_C = { min: -60, max: 55 };
 const ELEVATION_M = { min: -450, max: 5000 };
 const CEILING_M = { min: -450, max: 11_000 };
 const QNH_HPA = { min: 930, max: 1060 };
-const FIELD_PRESSURE_HPA = { min: 500, max: 1100 };
+export const FIELD_PRESSURE_HPA = { min: 500, max: 1100 };
 const FUEL_KG = { min: 1, max: 3000 };
 const PERSON_KG = { min: 1, max: 400 };
 const LEAST_HEATING_C = 20;
+
+/** Air cools no faster than this with height, but for a thin layer over hot ground. */
+const coldestAloftC = (groundC: number, riseM: number) => groundC - 0.0098 * riseM - 3;
 
 const unchecked = () => mixed().nullable();
 
@@ -69,7 +72,16 @@ const airRules = ({ temperature, altitude, pressure }: Units, balloons: readonly
         "Enter the ceiling for this temperature",
         (ceilingM, { parent }) => ceilingM !== null || parent.tempAloftC === null,
       ),
-    tempAloftC: optionalQuantity(temperature, AIR_TEMP_C).test(coolerThanEnvelope),
+    tempAloftC: optionalQuantity(temperature, AIR_TEMP_C)
+      .test(coolerThanEnvelope)
+      .test(
+        "possible",
+        "Too cold for this ceiling",
+        (tempC, { parent: { ambientTempC, elevationM, ceilingM } }) =>
+          tempC === null ||
+          [ambientTempC, elevationM, ceilingM].includes(null) ||
+          !(tempC < coldestAloftC(ambientTempC, ceilingM - elevationM)),
+      ),
   });
 };
 

@@ -32,13 +32,21 @@ export const verdictOn = (load: LoadFigures, units: Units): Verdict => {
   return { kind: "good", title: `${amount} to spare`, detail };
 };
 
-export const verdictOnDraft = (reckoning: Reckoning, units: Units, airIsOld: boolean): Verdict => {
+const DOUBTS = {
+  otherTime: "Check the temperature and pressure first",
+  qnh: "Enter the QNH: a low one leaves nothing",
+  field: "Nothing, if that pressure is the QNH",
+};
+
+/** A margin that rests on doubtful air is amber, never green. */
+export const verdictOnDraft = (reckoning: Reckoning, units: Units, airHolds: boolean): Verdict => {
   if (!reckoning.load) {
     const { label, message, empty } = reckoning.gap;
     return { kind: "info", title: `${empty ? "Next" : "Check"}: ${label}`, detail: message };
   }
   const verdict = verdictOn(reckoning.load, units);
-  return airIsOld && verdict.kind === "good"
-    ? { ...verdict, kind: "warning", detail: "Check the temperature and pressure first" }
+  const doubt = airHolds ? reckoning.restsOn : "otherTime";
+  return doubt && verdict.kind === "good"
+    ? { kind: "warning", title: `Perhaps ${verdict.title}`, detail: DOUBTS[doubt] }
     : verdict;
 };

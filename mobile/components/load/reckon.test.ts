@@ -29,8 +29,8 @@ const work = (changes = {}, balloonChanges = {}) => {
   const balloons = [{ ...BALLOON, ...balloonChanges }];
   return reckon({ ...CHECK_3, ...changes }, loadRules(METRIC, balloons), balloons);
 };
-const verdict = (...changes) => verdictOnDraft(work(...changes), METRIC, false);
-const atElevation = (elevationM) => ({ pressureKind: "qnh", elevationM });
+const verdict = (...changes) => verdictOnDraft(work(...changes), METRIC, true);
+const atElevation = (elevationM) => ({ pressureKind: "qnh", qnhHpa: 1013.25, elevationM });
 
 test("2,600 m³ at 15 °C and 1013 hPa lifts 725 kg", () => {
   const { load } = work();
@@ -90,11 +90,25 @@ test.each([
   ["Check: Ceiling", { ...atElevation(900), ceilingM: 500 }],
   ["Check: Ceiling", { ...atElevation(900), ceilingM: NaN }],
   ["Next: Ceiling", { tempAloftC: 5 }],
+  ["Check: Air aloft", { ...atElevation(0), ceilingM: 1000, tempAloftC: -9 }],
   ["Check: Fuel", { fuelKg: 0 }],
   ["Next: Passenger weights", { passengers: [{ weightKg: null }] }],
   ["Check: Passenger weights", { passengers: [{ weightKg: -70 }] }],
 ])("%s, and no margin, for %j", (title, ...changes) => {
   expect(verdict(...changes)).toMatchObject({ kind: "info", title });
+});
+
+test.each([
+  ["an empty QNH", { ...atElevation(0), qnhHpa: null }, /^Enter the QNH/],
+  ["a field pressure that may be the QNH", { elevationM: 250 }, /is the QNH$/],
+])("a margin that rests on %s is not green", (_name, air, detail) => {
+  expect(verdict({ ...air, fuelKg: 160 })).toEqual({
+    kind: "warning",
+    title: "Perhaps 15 kg to spare",
+    detail: expect.stringMatching(detail),
+  });
+  expect(verdict({ ...air, fuelKg: 140 }).kind).toBe("good");
+  expect(verdict({ ...air, fuelKg: 180 }).kind).toBe("danger");
 });
 
 test("the pressure that is not chosen is ignored", () => {

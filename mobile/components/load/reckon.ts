@@ -53,7 +53,23 @@ const airOf = (fields: InferType<Rules["air"]>): Air => {
   return { ...fields, elevationM, pressureHpa };
 };
 
-export type Reckoning = { liftKg?: number } & ({ load: LoadFigures } | { load: null; gap: Gap });
+/** About the lowest in weather that balloons fly in. */
+const LOW_QNH_HPA = 985;
+
+/** The pressure at the field if an empty QNH is in fact low, or a field pressure is in fact the QNH. */
+const fearedPressureHpa = (fields: InferType<Rules["air"]>): number | null => {
+  const { elevationM, pressureKind, qnhHpa, fieldPressureHpa } = fields;
+  if (elevationM === null) return null;
+  if (pressureKind === "qnh")
+    return qnhHpa === null ? pressureAbove(LOW_QNH_HPA, elevationM) : null;
+  return fieldPressureHpa >= LOW_QNH_HPA ? pressureAbove(fieldPressureHpa, elevationM) : null;
+};
+
+export type Reckoning = { liftKg?: number } & (
+  | { load: null; gap: Gap }
+  /** `restsOn` is the kind of pressure that is unsure, if the margin depends on it. */
+  | { load: LoadFigures; restsOn: LoadDraft["pressureKind"] | null }
+);
 
 /** As much of the result as the draft allows. There is no margin until every field is sound. */
 export const reckon = (draft: LoadDraft, rules: Rules, balloons: readonly Balloon[]): Reckoning => {
@@ -70,7 +86,13 @@ export const reckon = (draft: LoadDraft, rules: Rules, balloons: readonly Balloo
 
   const { fuelKg, pilotKg, passengers } = weights.valid;
   const passengersKg = passengers.map(({ weightKg }) => weightKg);
-  return { liftKg: lift.liftKg, load: loadWith(lift, { fuelKg, pilotKg, passengersKg }) };
+  const load = loadWith(lift, { fuelKg, pilotKg, passengersKg });
+
+  const pressureHpa = fearedPressureHpa(air.valid);
+  const unsure =
+    pressureHpa !== null &&
+    liftOf(balloon, { ...airOf(air.valid), pressureHpa }).limitKg < load.takeoffMassKg;
+  return { liftKg: lift.liftKg, load, restsOn: unsure ? draft.pressureKind : null };
 };
 
 export const freshDraft = ([only, another]: readonly Balloon[]): LoadDraft => ({

@@ -1,5 +1,5 @@
 import type { Load, LoadDraft } from "@crownline/core/records/load";
-import { and, desc, eq, gte, isNull, notExists } from "drizzle-orm";
+import { and, desc, eq, gte, isNull, ne, notExists, or } from "drizzle-orm";
 import type { Database } from "./database";
 import { flights } from "./tables/flights";
 import { loadDraft, loads } from "./tables/loads";
@@ -33,7 +33,7 @@ export const saveLoad = (database: Database, load: Load): Promise<void> =>
     await orm.insert(loads).values(load);
   });
 
-/** Gives the waiting load, if it is recent enough, to a flight that has none. */
+/** Gives the waiting load, if it is recent enough, to a flight that has none and is in no other balloon. */
 export const claimWaitingLoad = async (
   database: Database,
   flightId: string,
@@ -48,13 +48,19 @@ export const claimWaitingLoad = async (
           ofFlight(null),
           gte(loads.savedAt, savedSince),
           notExists(orm.select().from(loads).where(ofFlight(flightId))),
+          notExists(
+            orm
+              .select()
+              .from(flights)
+              .where(and(eq(flights.id, flightId), ne(flights.balloonId, loads.balloonId))),
+          ),
         ),
       ),
   );
 };
 
-/** Newest first. */
-export const listFlightsForLoad = (database: Database) =>
+/** Newest first, without those of other balloons. */
+export const listFlightsForLoad = (database: Database, balloonId: string) =>
   database.run((orm) =>
     orm
       .select({
@@ -68,6 +74,7 @@ export const listFlightsForLoad = (database: Database) =>
       })
       .from(flights)
       .leftJoin(loads, eq(loads.flightId, flights.id))
+      .where(or(isNull(flights.balloonId), eq(flights.balloonId, balloonId)))
       .orderBy(desc(flights.startedAt))
       .limit(RECENT_FLIGHTS),
   );

@@ -9,6 +9,26 @@ export const openCalculator = async (pilot: Pilot, balloon?: Parameters<typeof a
   await pilot.button("Load").click();
 };
 
+/** Opens the calculator on a balloon that has flights. */
+export const openDemoCalculator = async (pilot: Pilot) => {
+  await pilot.loadDemoData(6);
+  await pilot.button("Load").click();
+  await pilot.button(/^Balloon\b/).click();
+  await pilot.page.getByRole("radio", { name: "Morning Star" }).click();
+};
+
+/** Starts from the sheet of flights. */
+export const saveToLatestFlightAndOpenIt = async (pilot: Pilot) => {
+  const { page } = pilot;
+  await page.getByRole("dialog").getByRole("button", { name: /·/ }).first().click();
+  await page.getByText("Load saved to the flight").waitFor();
+  const flightId = await page.evaluate(async () => {
+    const { database } = await window.simulator.openRuntime();
+    return String(await database.run((_orm, sql) => sql.query("SELECT flight_id FROM loads", [])));
+  });
+  await pilot.open(`/flights/${flightId}`);
+};
+
 export const loadField = ({ page }: Pilot, label: string) =>
   page.getByRole("textbox", { name: new RegExp(`^${label} \\(`) });
 
