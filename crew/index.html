@@ -6,14 +6,19 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="format-detection" content="telephone=no" />
     <meta property="og:title" content="Follow this balloon flight" />
-    <meta property="og:description" content="Live track, altitude and landing place, from Crownline." />
+    <meta
+      property="og:description"
+      content="Live track, altitude and landing place, from Crownline."
+    />
     <title>Crownline</title>
     <link rel="stylesheet" href="./styles/page.css" />
     <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <main id="cover" class="sky">
-      <p class="brand"><svg aria-hidden="true"><use href="#icon-mark" /></svg>Crownline</p>
+      <p class="brand">
+        <svg aria-hidden="true"><use href="#icon-mark" /></svg>Crownline
+      </p>
       <div class="card" role="status">
         <h1 id="cover-title">Finding the balloon…</h1>
         <p id="cover-advice"><noscript>Turn on JavaScript to follow the flight.</noscript></p>
@@ -23,13 +28,17 @@
 
     <main id="flight" hidden>
       <div class="side sky">
-        <p class="brand"><svg aria-hidden="true"><use href="#icon-mark" /></svg>Crownline</p>
+        <p class="brand">
+          <svg aria-hidden="true"><use href="#icon-mark" /></svg>Crownline
+        </p>
 
         <header id="heading" class="card">
           <div class="title">
             <h1 id="name" dir="auto"></h1>
-            <p><strong id="badge" role="status" aria-label="Flight status"></strong>
-            <span id="age" role="timer" aria-label="Age of the last position"></span></p>
+            <p>
+              <strong id="badge" role="status" aria-label="Flight status"></strong>
+              <span id="age" role="timer" aria-label="Age of the last position"></span>
+            </p>
           </div>
           <p id="notice" role="alert"></p>
         </header>
@@ -75,13 +84,18 @@
         <section id="winds" class="card" aria-label="Winds">
           <button id="fold" type="button" class="label">
             <svg aria-hidden="true" class="hint"><use href="#icon-wind" /></svg>
-<span id="winds-title"></span>
+            <span id="winds-title"></span>
             <svg aria-hidden="true" class="chevron"><use href="#icon-chevron" /></svg>
           </button>
           <div id="bands" tabindex="0" role="group" aria-label="Altitude bands">
             <table>
               <thead class="spoken">
-                <tr><th>Altitude</th><th>Towards</th><th>Speed</th><th>Measured</th></tr>
+                <tr>
+                  <th>Altitude</th>
+                  <th>Towards</th>
+                  <th>Speed</th>
+                  <th>Measured</th>
+                </tr>
               </thead>
               <tbody id="band-rows"></tbody>
             </table>
@@ -95,14 +109,32 @@
         <button id="zoom-in" type="button" class="card zoom" aria-label="Zoom in" title="Zoom in">
           <svg aria-hidden="true"><use href="#icon-plus" /></svg>
         </button>
-        <button id="zoom-out" type="button" class="card zoom" aria-label="Zoom out" title="Zoom out">
+        <button
+          id="zoom-out"
+          type="button"
+          class="card zoom"
+          aria-label="Zoom out"
+          title="Zoom out"
+        >
           <svg aria-hidden="true"><use href="#icon-minus" /></svg>
         </button>
         <button id="units" type="button" class="card"></button>
-        <button id="whole" type="button" class="card" aria-label="Show the whole flight" title="Show the whole flight">
+        <button
+          id="whole"
+          type="button"
+          class="card"
+          aria-label="Show the whole flight"
+          title="Show the whole flight"
+        >
           <svg aria-hidden="true"><use href="#icon-whole" /></svg>
         </button>
-        <button id="follow" type="button" class="card" aria-label="Follow the balloon" title="Follow the balloon">
+        <button
+          id="follow"
+          type="button"
+          class="card"
+          aria-label="Follow the balloon"
+          title="Follow the balloon"
+        >
           <svg aria-hidden="true"><use href="#icon-follow" /></svg>
         </button>
       </div>

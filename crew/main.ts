@@ -1,3 +1,6 @@
+import "@fontsource/barlow/500.css";
+import "@fontsource/barlow/700.css";
+import "@fontsource/barlow-semi-condensed/latin-700.css";
 import { unitsFor } from "@crownline/core/display/units";
 import { KEY_PATTERN } from "@crownline/core/protocol/limits";
 import { SECOND_MS } from "@crownline/core/time";

@@ -1,6 +1,3 @@
-@import "@fontsource/barlow/500.css";
-@import "@fontsource/barlow/700.css";
-@import "@fontsource/barlow-semi-condensed/latin-700.css";
 @import "leaflet/dist/leaflet.css";
 @import "./base.css";
 @import "./heading.css";

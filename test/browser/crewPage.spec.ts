@@ -121,8 +121,9 @@ test("a lost signal is not a landing, whatever the viewer's clock says, and the 
   await expect(crew.page.getByText(/landed/i)).toHaveCount(0);
   await expect(crew.page.locator("path.gap")).toHaveCount(0);
 
-  await flight.report({ t: stack.clock.now(), lat: 51.41, lon: -2.55 });
+  await flight.report({ t: stack.clock.now() - 2 * MINUTE_MS, lat: 51.41, lon: -2.55 });
   await expect(crew.status).toHaveText("FLYING");
+  await expect(crew.age).toHaveText("2 min ago");
   await expect(crew.page.locator("path.gap")).toHaveAttribute("stroke-dasharray");
 
   await flight.declare("ended");

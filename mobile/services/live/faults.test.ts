@@ -93,7 +93,7 @@ test("a point goes every 5 s while acknowledgements are late, but never a flood 
   rig.server.goSilent(true);
   // In real time too, since the server's limit counts the messages of the join.
   await sleep(SECOND_MS / 2);
-  rig.clock.advance(5 * SECOND_MS);
+  rig.clock.advance(10 * SECOND_MS);
   await phone.feed(phone.readingsFor({ kind: "fly", seconds: 10, toAltM: 400 }), phone.live.tick);
   expect(phone.sentPositions()).toHaveLength(3);
   for (let batch = 0; batch < 6; batch++) {

@@ -6,8 +6,6 @@ import type { Clock } from "../../types/system";
 import type { Conversation, Line } from "./connection";
 import type { Report } from "./reports";
 
-/** Fixes come about once a second, so the one that is a moment early will do. */
-const SEND_SLACK_MS = SECOND_MS / 4;
 /** Without fixes there is nothing to acknowledge, so the status is repeated to test the line. */
 const REPEAT_STATUS_MS = 30 * SECOND_MS;
 /** A stalled line delivers them all at once, and the server takes only 10 messages a second. */
@@ -43,7 +41,7 @@ export const startPublishing = (line: Line, needs: Needs): Conversation => {
   const unanswered = new Map<"join" | "pos" | "status", string>();
   let told: { audience?: string; pointAt?: number; status?: string } = {};
   let spokeAt = clock.now();
-  let sentPointAt = -Infinity;
+  let pointDueAt = -Infinity;
   let pointsUnderWay = 0;
   let serverAheadMs = 0;
 
@@ -66,18 +64,18 @@ export const startPublishing = (line: Line, needs: Needs): Conversation => {
     if (told.audience !== audience || clockWasSetBack) {
       told = { audience };
       spokeAt = now;
-      sentPointAt = -Infinity;
+      pointDueAt = -Infinity;
       unanswered.set("join", toIso(now));
       return line.send({ type: "join", roomId, writeKey, withCrew, groupCode, bandHeightM });
     }
 
-    const isPointDue =
-      now - sentPointAt >= SEND_INTERVAL_MS - SEND_SLACK_MS &&
-      pointsUnderWay < MAX_POINTS_UNDER_WAY;
+    const isPointDue = now >= pointDueAt && pointsUnderWay < MAX_POINTS_UNDER_WAY;
     if (point && point.t !== told.pointAt && (isLast || isPointDue)) {
       const t = onServerClock(point.t);
       told.pointAt = point.t;
-      spokeAt = sentPointAt = now;
+      spokeAt = now;
+      // Ticks come unevenly, so a late one does not put off the next point.
+      pointDueAt = (now - pointDueAt < SEND_INTERVAL_MS ? pointDueAt : now) + SEND_INTERVAL_MS;
       pointsUnderWay++;
       unanswered.set("pos", t);
       line.send({ type: "pos", roomId, pilotId, name, ...point, t });
