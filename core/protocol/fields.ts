@@ -3,7 +3,8 @@ import { BAND_HEIGHT_M } from "../flight/bands";
 import { KEY_PATTERN, MAX_NAME_LENGTH } from "./limits";
 
 export const keySchema = z.string().regex(KEY_PATTERN, "Expected 32 lower-case hex digits");
-export const timeSchema = z.iso.datetime();
+/** Many languages write UTC as "+00:00". */
+export const timeSchema = z.iso.datetime({ offset: true });
 export const bandHeightSchema = z.int().min(BAND_HEIGHT_M.min).max(BAND_HEIGHT_M.max);
 
 export const flightStatusSchema = z.enum(["waiting", "flying", "landed", "ended"]);

@@ -17,15 +17,16 @@ export type Hub = ReturnType<typeof createHub>;
 export const createHub = ({ store, clock, log }: { store: RoomStore; clock: Clock; log: Log }) => {
   const crews = createRoomPeers();
   const pilots = createRoomPeers();
-  const groups = openGroups({ store, clock, log });
+  // A point committed or read just before a removal can get here just after it.
+  const justRemoved = new Set<string>();
+  const readGroup: RoomStore["readGroup"] = async (groupId, since) =>
+    (await store.readGroup(groupId, since)).filter(({ roomId }) => !justRemoved.has(roomId));
+  const groups = openGroups({ store: { readGroup }, clock, log });
   const watchers = countWatchers({
     crews,
     store,
     onChange: (roomId, count) => pilots.tell(roomId, () => ({ type: "watchers", count })),
   });
-
-  // A point committed just before a removal can get here just after it.
-  const justRemoved = new Set<string>();
 
   const passOn = (news: News) => {
     if (news.kind === "watchers" || news.kind === "recount") {

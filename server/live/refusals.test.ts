@@ -61,6 +61,14 @@ test("a pilot who joins another room as its crew can publish to neither", async 
   expect(await pilot.report(now)).toMatchObject({ code: "read_only" });
 });
 
+test("a socket may join its room again and again, but cannot open rooms without end", async () => {
+  const pilot = await connectPilot(url);
+  await pilot.join({ bandHeightM: 50 });
+  for (let flight = 2; flight <= 5; flight++) pilot.send({ type: "join", ...newFlightKeys() });
+  expect(await pilot.next("error")).toMatchObject({ message: expect.stringMatching(/new socket/) });
+  expect(await pilot.closed).toBe(1008);
+});
+
 test("a time may be 5 minutes ahead, and no more", async () => {
   const [pilot, limit] = [await connectPilot(url), now + 5 * MINUTE_MS];
   expect(await pilot.report(limit + 1)).toMatchObject({ code: "future_time" });

@@ -15,6 +15,8 @@ import { readMessage } from "./readMessage";
 
 /** A socket that keeps earning refusals, faster than it may send at all, is closed after these. */
 const REFUSAL_BURST = 200;
+/** Each room costs a row for weeks and a place in its group for hours. A phone needs one a socket. */
+const NEW_ROOMS = { perSecond: 1 / 600, burst: 4 };
 
 type Report = ClientMessageOf<"pos" | "status">;
 type Role = { audience: Audience; pilotId: string } | "crew" | null;
@@ -41,6 +43,8 @@ const toWrite = (report: Report, audience: Audience): PointWrite | StatusWrite =
 export const openSession = (peer: Peer, { hub, clock }: { hub: Hub; clock: Clock }) => {
   const maySend = createAllowance(MAX_MESSAGES_PER_SECOND);
   const mayBeRefused = createAllowance(MAX_MESSAGES_PER_SECOND, REFUSAL_BURST);
+  const mayOpenRoom = createAllowance(NEW_ROOMS.perSecond, NEW_ROOMS.burst);
+  let openedRoomId: string | null = null;
   let role: Role = null;
   let leaveRoom: (() => void) | null = null;
 
@@ -81,6 +85,10 @@ export const openSession = (peer: Peer, { hub, clock }: { hub: Hub; clock: Clock
     }
     if (roomIdOf(writeKey) !== roomId) return refuse(message, refusal("bad_key"));
     if (groupCode && !isGroupCode(groupCode)) return refuse(message, refusal("bad_group_code"));
+    if (roomId !== openedRoomId && !mayOpenRoom()) {
+      return refuse(message, refusal("too_fast", "Open a new socket for a new flight."));
+    }
+    openedRoomId = roomId;
 
     // The role is taken before the commit, so that a position can follow its join without waiting.
     const audience = { roomId, forCrew: withCrew, groupId: groupIdOf(groupCode) };

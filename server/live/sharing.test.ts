@@ -66,6 +66,13 @@ test("the crew is told of a landing and its time, and not of an older status aft
   expect(await fetchRoom(url, pilot.roomId)).toMatchObject(landing);
 });
 
+test("UTC may be written as an offset, and is acknowledged as it was written", async () => {
+  const pilot = await connectPilot(url);
+  const t = toIso(now).replace("Z", "000+00:00");
+  expect(await pilot.report(now, { t })).toEqual({ type: "ack", of: "pos", t });
+  expect((await fetchRoom(url, pilot.roomId)).points).toMatchObject([{ t: toIso(now) }]);
+});
+
 test("the crew follows the pilot's band height", async () => {
   const pilot = await connectPilot(url, { bandHeightM: 50 });
   await pilot.report(now);
