@@ -42,6 +42,7 @@ test.each([
   ["lodz", ["canton"]],
   ["g-ckwl", ["alps"]],
   ["gckwl", ["alps"]],
+  ["Manton-Meadow", ["manton"]],
   ["star morning", ["alps", "manton"]],
   ["star, meadow", ["manton"]],
   ["kingfisher", ["manton"]],
@@ -77,7 +78,7 @@ test("a word that matches outside the date range is not taken for a misspelling"
 test("an excerpt shows a match that the site and balloon name do not", () => {
   const excerpt = (text) => matchExcerpt(find(text).flights[0], find(text).words);
   expect(excerpt("manton")).toBeNull();
-  expect(excerpt("manton kingfisher")).toBe("… Saw a kingfisher");
+  expect(excerpt("manton kingfisher")).toBe("… a kingfisher");
   expect(excerpt("lodz")).toBe("Łódź");
 });
 
@@ -89,5 +90,28 @@ test("any notes are found by their own words in reverse", () => {
       expect(found).toMatchObject({ flights: [only], isApproximate: false });
     }),
     { seed: 4 },
+  );
+});
+
+test.each([
+  ["Переславль, Плещеёво озеро", "ПЛЕЩЕЕВО"],
+  ["Μετέωρα, κάμπος", "ΚΑΜΠΟΣ μετεωρα"],
+  ["Göreme, Kızılçukur", "KIZILCUKUR"],
+  ["Đà Lạt", "da lat"],
+  ["الأُقْصُر مع الفجر", "الفجر، الاقصر"],
+  ["גִּלְבּוֹעַ", "גלבוע"],
+  ["Lande\u00adwiese", "landewiese"],
+  ["ﾊﾞﾙｰﾝ", "バルーン"],
+  ["열기구 축제", "축제"],
+])("%j is found exactly by %j", (notes, text) => {
+  const only = flight("only", "2026-06-14T06:00", { notes });
+  const found = createSearch([only])({ ...EVERY_FLIGHT, text });
+  expect(found).toMatchObject({ flights: [only], isApproximate: false });
+});
+
+test("an excerpt of notes without spaces starts at the match", () => {
+  const notes = `${"バルーンで風が弱く".repeat(20)}嘉瀬川に着陸`;
+  expect(matchExcerpt(flight("saga", "2026-11-01T07:00", { notes }), ["嘉瀬川"])).toBe(
+    "… 嘉瀬川に着陸",
   );
 });

@@ -1,5 +1,5 @@
 import Fuse from "fuse.js";
-import { foldText, wordsOf } from "./foldText";
+import { foldText, typedWords, wordsOf } from "./foldText";
 import type { ListedFlight } from "./listedFlight";
 
 /** Any moment of the first and last day, on the phone's calendar. Null leaves that end open. */
@@ -40,20 +40,23 @@ export const createSearch = (
   let index: { flight: ListedFlight; text: string }[] | undefined;
   let vocabulary: string[] | undefined;
 
-  const findWords = (typed: readonly string[]): Found => {
+  const findWords = (query: string): Found => {
+    const typed = typedWords(query);
     if (typed.length === 0) return { flights: logbook, words: [], isApproximate: false };
-    index ??= logbook.map((flight) => ({ flight, text: searchedText(flight) }));
+    const all = (index ??= logbook.map((flight) => ({ flight, text: searchedText(flight) })));
     const words: string[] = [];
     let isApproximate = false;
-    let matching = index;
-    for (const word of typed) {
-      const exact = matching.filter(({ text }) => text.includes(word));
-      if (exact.length > 0 || index.some(({ text }) => text.includes(word))) {
-        words.push(word);
-        matching = exact;
+    let matching = all;
+    for (const { word, phrase } of typed) {
+      const exact = [...new Set([word, phrase])].find((form) =>
+        all.some(({ text }) => text.includes(form)),
+      );
+      if (exact) {
+        words.push(...wordsOf(exact));
+        matching = matching.filter(({ text }) => text.includes(exact));
       } else {
         // Comparing each distinct word once costs far less than comparing every flight.
-        vocabulary ??= [...new Set(wordsOf(index.map(({ text }) => text).join(" ")))];
+        vocabulary ??= [...new Set(wordsOf(all.map(({ text }) => text).join(" ")))];
         const spellings = nearestSpellings(word, vocabulary);
         words.push(...spellings);
         isApproximate = true;
@@ -65,7 +68,7 @@ export const createSearch = (
   };
 
   return ({ text, from, to }) => {
-    const found = findWords([...new Set(wordsOf(foldText(text)))]);
+    const found = findWords(text);
     if (from === null && to === null) return found;
     const earliest = from === null ? -Infinity : new Date(from).setHours(0, 0, 0, 0);
     const before = to === null ? Infinity : new Date(to).setHours(24, 0, 0, 0);
@@ -76,7 +79,19 @@ export const createSearch = (
   };
 };
 
-const WORDS_BEFORE_MATCH = 2;
+// A card shows one line, so the match must come early in it.
+const LETTERS_BEFORE_MATCH = 10;
+
+/** Where in `part` the first of `words` starts. -1 if none does. */
+const matchIn = (part: string, words: readonly string[]): number => {
+  const folded = foldText(part);
+  const word = words.find((one) => folded.includes(one));
+  if (word === undefined) return -1;
+  let at = 0;
+  for (let left = folded.indexOf(word); left > 0 && at < part.length; at++)
+    left -= foldText(part.charAt(at)).length;
+  return at;
+};
 
 /** Why a flight was found, when its site and balloon name do not show it. */
 export const matchExcerpt = (flight: ListedFlight, words: readonly string[]): string | null => {
@@ -85,10 +100,14 @@ export const matchExcerpt = (flight: ListedFlight, words: readonly string[]): st
   const hidden = words.filter((word) => !shown.includes(word));
   for (const text of [flight.landingPlace, flight.balloonRegistration, flight.notes]) {
     const parts = text.split(/\s+/);
-    const at = parts.findIndex((part) => hidden.some((word) => foldText(part).includes(word)));
-    if (at < 0) continue;
-    const start = Math.max(0, at - WORDS_BEFORE_MATCH);
-    return `${start > 0 ? "… " : ""}${parts.slice(start).join(" ")}`;
+    for (const [index, part] of parts.entries()) {
+      const at = matchIn(part, hidden);
+      if (at < 0) continue;
+      // Chinese, Japanese and Thai have no spaces to cut at.
+      const cut = at > LETTERS_BEFORE_MATCH ? at : 0;
+      const start = cut > 0 ? index : Math.max(0, index - 1);
+      return `${start + cut > 0 ? "… " : ""}${parts.slice(start).join(" ").slice(cut)}`;
+    }
   }
   return null;
 };

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { moveMarker, stepAlong, timesOnDay } from "./times";
+import { moveMarker, stepAlong, timesByRecording, timesOnDay } from "./times";
 
 const RECORDING = [0, 2, 4, 6, 100, 102].map((seconds) => ({ t: seconds * 1000 }));
 const WHOLE = { takeoffAt: 0, landingAt: 102_000 };
@@ -45,5 +45,31 @@ test.each([
   expect(timesOnDay(at("2025-12-31T15:00"), typed)).toEqual({
     takeoffAt: at(takeoffAt),
     landingAt: at(landingAt),
+  });
+});
+
+test.each([
+  [
+    "a landing after the battery died",
+    "14T23:10 14T23:50",
+    "14T23:20 14T00:30",
+    "14T23:20 15T00:30",
+  ],
+  ["a landing put back", "14T23:10 15T00:20", "14T23:20 15T23:58", "14T23:20 14T23:58"],
+  [
+    "a take-off before the recording",
+    "15T00:05 15T01:00",
+    "15T23:55 15T01:00",
+    "14T23:55 15T01:00",
+  ],
+  ["a flight of two days", "14T06:00 16T08:00", "14T06:10 16T07:50", "14T06:10 16T07:50"],
+])("%s is on the right side of midnight", (_, ...spans) => {
+  const [recorded, picked, logged] = spans.map((span) =>
+    span.split(" ").map((time) => at(`2026-06-${time}`)),
+  );
+  const recording = recorded.map((t) => ({ t }));
+  expect(timesByRecording(recording, { takeoffAt: picked[0], landingAt: picked[1] })).toEqual({
+    takeoffAt: logged[0],
+    landingAt: logged[1],
   });
 });

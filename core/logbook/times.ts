@@ -62,3 +62,14 @@ export const timesOnDay = (day: number, times: FlightTimes): FlightTimes => {
     landingAt: nextDay - takeoffAt <= LONGEST_OVERNIGHT_MS ? nextDay : onDay(times.landingAt),
   };
 };
+
+/** A time picker keeps the date, so a time across midnight is put on the day nearest the recording. */
+export const timesByRecording = (recording: Recording, times: FlightTimes): FlightTimes => {
+  const awayMs = (t: number) =>
+    Math.max(0, (recording[0]?.t ?? t) - t, t - (recording.at(-1)?.t ?? t));
+  const nearest = (t: number) =>
+    [-1, 1]
+      .map((days) => new Date(t).setDate(new Date(t).getDate() + days))
+      .reduce((best, other) => (awayMs(other) < awayMs(best) ? other : best), t);
+  return { takeoffAt: nearest(times.takeoffAt), landingAt: nearest(times.landingAt) };
+};

@@ -8,6 +8,7 @@ export const useAddFlight = () => {
   const cache = useQueryClient();
   return useMutation({
     mutationFn: (flight: Flight) => addFlight(database, flight),
-    onSuccess: () => cache.invalidateQueries({ queryKey: ["flights"] }),
+    // Not awaited: the new flight opens while a long logbook is read again.
+    onSuccess: () => void cache.invalidateQueries({ queryKey: ["flights"] }),
   });
 };

@@ -95,6 +95,7 @@ test("a flight added by hand is checked, and Edit changes every field", async ({
   const pilot = await openPilot({ path: "/flights/new" });
   const { page, button } = pilot;
   await pilot.loadDemoData(1);
+  await expect(button(/^Balloon:/)).toContainText("Morning Star");
   await pickDate(pilot, "Date", "2999-01-01");
   await pickDate(pilot, "Take-off time", "07:00");
   await pickDate(pilot, "Landing time", "00:40");

@@ -69,7 +69,7 @@ test("a recording with no take-off says so, suggests the site, survives a kill a
   await expect(page.getByRole("heading", { name: "Waiting for review" })).toBeHidden();
 });
 
-test("a recording with no points is logged with the times that the pilot enters", async ({
+test("a recording with no points is logged with the times that the pilot enters, after a full disk", async ({
   openPilot,
 }) => {
   const pilot = await openPilot({ conditions: { gps: "none" } });
@@ -77,12 +77,19 @@ test("a recording with no points is logged with the times that the pilot enters"
   await startRecording(page);
   await holdToStop(page);
   await expect(page.getByText("No track was recorded")).toBeVisible();
+  await pilot.set({ storageFull: true });
+  await page.getByRole("textbox", { name: "Notes" }).fill("No GPS");
+  await expect(page.getByText("Your changes are not stored yet")).toBeVisible();
+  await button("Back").click();
+  await button("Keep editing").click();
+  await pilot.set({ storageFull: false });
   await pickDate(pilot, "Date", "2025-06-14");
   await pickDate(pilot, "Take-off time", "05:41");
   await pickDate(pilot, "Landing time", "06:53");
   await button("Save to logbook").click();
   await expect(page.getByRole("group", { name: "Landing: 06:53" })).toBeVisible();
   await expect(figure(page, "Duration")).toContainText("1:12");
+  await expect(page.getByText("No GPS", { exact: true })).toBeVisible();
 });
 
 for (const presses of [

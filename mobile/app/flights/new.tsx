@@ -2,18 +2,26 @@ import { blankFlight } from "@crownline/core/records/flight";
 import { HOUR_MS } from "@crownline/core/time";
 import { router } from "expo-router";
 import { useState } from "react";
+import { balloonChange } from "../../components/review/flightFields";
 import { FlightForm } from "../../components/review/FlightForm";
 import { useAddFlight } from "../../hooks/useAddFlight";
+import { useBalloons } from "../../hooks/useBalloons";
+import { useLatestFlight } from "../../hooks/useLatestFlight";
 import { useRuntime } from "../../providers/RuntimeProvider";
 
 const NewFlight = () => {
   const { clock, newId } = useRuntime();
   const adding = useAddFlight();
-  const [flight] = useState(() => {
+  const balloons = useBalloons();
+  const lastFlight = useLatestFlight("saved");
+  const [blank] = useState(() => {
     const landingAt = new Date(clock.now()).setMinutes(0, 0, 0);
     const takeoffAt = landingAt - HOUR_MS;
     return { ...blankFlight(newId(), "saved", takeoffAt), takeoffAt, landingAt };
   });
+  if (!balloons.isFetched || lastFlight.isPending) return null;
+  const usualId = balloons.data?.length === 1 ? balloons.data[0]?.id : lastFlight.data?.balloonId;
+  const flight = { ...blank, ...balloonChange(usualId ?? null, blank, balloons.data) };
   return (
     <FlightForm
       title="Add flight"

@@ -69,7 +69,7 @@ export const FlightForm = ({
   const balloons = useBalloons().data;
   const isTracked = hasTrack(points);
   const { control, handleSubmit, subscribe, trigger, formState } = useForm<FlightFields>({
-    resolver: yupResolver(flightRules(units, clock, isTracked)),
+    resolver: yupResolver(flightRules(units, clock, points)),
     defaultValues: toFields(flight, isTracked),
     mode: "onTouched",
   });

@@ -18,7 +18,7 @@ type Props = { flight: Flight; points: readonly TrackPoint[] };
 /** Once the flight is saved, or flies again, the gate around this leads on. */
 export const FlightReview = ({ flight, points }: Props) => {
   const { autoTrim } = useSettings();
-  const { data: places, isPending } = useNamedPlaces();
+  const { data: places, isFetched } = useNamedPlaces();
   const saving = useSaveFlight(flight.id);
   const draft = useKeepDraft(flight.id);
   const suggested = useMemo(
@@ -26,7 +26,8 @@ export const FlightReview = ({ flight, points }: Props) => {
     [flight, points, places, autoTrim],
   );
 
-  if (isPending) {
+  // Not `isPending`: after a failure the form's own fields ask again, which would unmount it.
+  if (!isFetched) {
     return (
       <Screen title="Review flight">
         <Loading />

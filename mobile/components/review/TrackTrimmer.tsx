@@ -1,6 +1,6 @@
 import { trimPoints } from "@crownline/core/flight/figures";
 import type { TrackPoint } from "@crownline/core/flight/track";
-import type { FlightTimes } from "@crownline/core/logbook/times";
+import { type FlightTimes, timesByRecording } from "@crownline/core/logbook/times";
 import { useMemo } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -12,21 +12,19 @@ import { TrimCard } from "./TrimCard";
 type Props = { control: FlightControl; points: readonly TrackPoint[]; initial: FlightTimes };
 
 export const TrackTrimmer = ({ control, points, initial }: Props) => {
-  const { value: takeoffAt, onChange: setTakeoff } = useController({
-    control,
-    name: "takeoffAt",
-  }).field;
-  const { value: landingAt, onChange: setLanding } = useController({
-    control,
-    name: "landingAt",
-  }).field;
+  const takeoff = useController({ control, name: "takeoffAt" }).field;
+  const landing = useController({ control, name: "landingAt" }).field;
+  const { takeoffAt, landingAt } = timesByRecording(points, {
+    takeoffAt: takeoff.value,
+    landingAt: landing.value,
+  });
   const track = useMemo(
     () => trimPoints(points, takeoffAt, landingAt),
     [points, takeoffAt, landingAt],
   );
   const setTimes = (times: FlightTimes) => {
-    setTakeoff(times.takeoffAt);
-    setLanding(times.landingAt);
+    takeoff.onChange(times.takeoffAt);
+    landing.onChange(times.landingAt);
   };
   return (
     <>

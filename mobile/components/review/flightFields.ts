@@ -1,7 +1,7 @@
 import type { Units } from "@crownline/core/display/units";
 import { flightFigures } from "@crownline/core/flight/figures";
 import type { TrackPoint } from "@crownline/core/flight/track";
-import { type FlightTimes, timesOnDay } from "@crownline/core/logbook/times";
+import { type FlightTimes, timesByRecording, timesOnDay } from "@crownline/core/logbook/times";
 import type { Balloon } from "@crownline/core/records/balloon";
 import { type Flight, PILOT_FUNCTIONS } from "@crownline/core/records/flight";
 import type { Control } from "react-hook-form";
@@ -17,22 +17,27 @@ export const FORMER_BALLOON = "former";
 
 export const hasTrack = (points: readonly TrackPoint[]): boolean => points.length > 1;
 
-export const flightRules = ({ distance, altitude }: Units, clock: Clock, isTracked: boolean) => {
-  const logged = (fields: FlightTimes & { day: number }) =>
-    isTracked ? fields : timesOnDay(fields.day, fields);
-  return object({
+const loggedTimes = (fields: FlightTimes & { day: number }, points: readonly TrackPoint[]) =>
+  hasTrack(points) ? timesByRecording(points, fields) : timesOnDay(fields.day, fields);
+
+export const flightRules = (
+  { distance, altitude }: Units,
+  clock: Clock,
+  points: readonly TrackPoint[],
+) =>
+  object({
     day: number().required(),
     takeoffAt: number()
       .required()
       .test(
         "past",
         "Take-off is in the future",
-        (_, { parent }) => isTracked || logged(parent).takeoffAt <= clock.now(),
+        (_, { parent }) => hasTrack(points) || loggedTimes(parent, points).takeoffAt <= clock.now(),
       ),
     landingAt: number()
       .required()
       .test("order", "Landing must be after take-off", (_, { parent }) => {
-        const { takeoffAt, landingAt } = logged(parent);
+        const { takeoffAt, landingAt } = loggedTimes(parent, points);
         return landingAt > takeoffAt;
       }),
     distanceM: optionalQuantity(distance, DISTANCE_M),
@@ -47,7 +52,6 @@ export const flightRules = ({ distance, altitude }: Units, clock: Clock, isTrack
     night: boolean().required(),
     tethered: boolean().required(),
   });
-};
 
 export type FlightFields = InferType<ReturnType<typeof flightRules>>;
 export type FlightControl = Control<FlightFields>;
@@ -89,9 +93,10 @@ export const balloonChange = (
 export const toChange = (
   { day, balloonId: _, distanceM, maxAltM, ...fields }: FlightFields,
   points: readonly TrackPoint[],
-): Partial<Flight> & FlightTimes => ({
-  ...fields,
-  ...(hasTrack(points)
-    ? flightFigures(points, fields.takeoffAt, fields.landingAt)
-    : { ...timesOnDay(day, fields), distanceM: distanceM ?? 0, maxAltM }),
-});
+): Partial<Flight> & FlightTimes => {
+  const times = loggedTimes({ day, ...fields }, points);
+  const figures = hasTrack(points)
+    ? flightFigures(points, times.takeoffAt, times.landingAt)
+    : { distanceM: distanceM ?? 0, maxAltM };
+  return { ...fields, ...times, ...figures };
+};

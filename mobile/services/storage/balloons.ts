@@ -10,10 +10,13 @@ export const listBalloons = (database: Database): Promise<Balloon[]> =>
 /** A corrected name or registration also reaches the flights made in that balloon. */
 export const saveBalloon = (database: Database, balloon: Balloon): Promise<void> =>
   database.transaction(async (orm) => {
+    const before = await orm.select().from(balloons).where(eq(balloons.id, balloon.id)).get();
     await orm
       .insert(balloons)
       .values(balloon)
       .onConflictDoUpdate({ target: balloons.id, set: balloon });
+    if (!before || (before.name === balloon.name && before.registration === balloon.registration))
+      return;
     await orm
       .update(flights)
       .set({ balloonName: balloon.name, balloonRegistration: balloon.registration })

@@ -107,3 +107,14 @@ test("a recording flight cannot be deleted", async () => {
   await expect(deleteFlight(database, "a")).rejects.toThrow("being recorded");
   expect(await loadPoints(database, "a")).toEqual([POINT]);
 });
+
+test.each([listSavedFlights, listNamedPlaces])("%p reads the index alone", async (list) => {
+  const database = await openWith();
+  const query = await database.run(async (_, connection) => jest.spyOn(connection, "query"));
+  await list(database);
+  const [[sql, params]] = query.mock.calls;
+  const plan = await query(`EXPLAIN QUERY PLAN ${sql}`, params);
+  expect(new Set(plan.map((step) => step[3]).filter((step) => /flights/.test(step)))).toEqual(
+    new Set(["SEARCH flights USING COVERING INDEX flights_by_status (status=?)"]),
+  );
+});

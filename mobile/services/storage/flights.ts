@@ -61,16 +61,20 @@ export const loadOutline = (
     return row?.outline ?? [];
   });
 
-/** The named ends of every saved flight that has a track. A name used again within about 100 m comes once. */
+/** The named ends of every saved flight that has a track, to about 100 m. */
 export const listNamedPlaces = (database: Database): Promise<NamedPlace[]> =>
   database.run((orm) => {
     const ends = (field: keyof typeof TRACK_ENDS) => {
       const { lat, lon } = TRACK_ENDS[field];
+      // With GROUP BY, SQLite would leave the index and read every outline.
       return orm
-        .select({ name: flights[field], lat, lon })
+        .selectDistinct({
+          name: flights[field],
+          lat: sql<number>`round(${lat}, 3)`,
+          lon: sql<number>`round(${lon}, 3)`,
+        })
         .from(flights)
-        .where(and(eq(flights.status, "saved"), ne(flights[field], ""), isNotNull(lat)))
-        .groupBy(flights[field], sql`round(${lat}, 3)`, sql`round(${lon}, 3)`);
+        .where(and(eq(flights.status, "saved"), ne(flights[field], ""), isNotNull(lat)));
     };
     return ends("site").unionAll(ends("landingPlace"));
   });
