@@ -1,9 +1,11 @@
 import { formatAge } from "@crownline/core/display/figures";
 import { part, write } from "../dom";
 import type { Sight } from "../room/sight";
-import type { Standing } from "../room/standing";
+import { lacksLandingPlace, type Standing } from "../room/standing";
 
 const OFFLINE = "You have no connection. This page catches up by itself when it is back.";
+const NO_LANDING_PLACE =
+  "The landing position has not arrived. The pin is where the balloon was last heard from, in the air.";
 
 const WORDS: Record<Standing, { badge: string; notice: string }> = {
   waiting: { badge: "ON THE GROUND", notice: "" },
@@ -27,6 +29,7 @@ export const showHeading = ({ room, latest, standing, isOffline, now }: Sight): 
   write("name", name);
   write("badge", badge);
   write("age", `${formatAge(now - latest.t)} ago`);
-  write("notice", isOffline ? OFFLINE : notice);
+  if (lacksLandingPlace(room, latest)) write("notice", NO_LANDING_PLACE);
+  else write("notice", isOffline ? OFFLINE : notice);
   document.title = `${name} · ${badge} · Crownline`;
 };

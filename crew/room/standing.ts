@@ -1,6 +1,7 @@
 import type { FlightStatus } from "@crownline/core/protocol/fields";
+import { SEND_INTERVAL_MS } from "@crownline/core/protocol/limits";
 import { MINUTE_MS } from "@crownline/core/time";
-import type { RoomPoint } from "./room";
+import type { Room, RoomPoint } from "./room";
 import type { Watch } from "./watchRoom";
 
 /** Aloft, a phone often needs half a minute to find the next mast. */
@@ -17,3 +18,7 @@ export const standingOf = ({ room, link }: Watch, latest: RoomPoint): Standing =
   if (room.heardAt - Math.max(latest.t, room.movedAt) > LOST_AFTER_MS) return "lost";
   return room.status === "flying" ? "flying" : "waiting";
 };
+
+/** A landing and its position are sent apart, so the first can arrive without the second. */
+export const lacksLandingPlace = ({ status, statusAt }: Room, latest: RoomPoint): boolean =>
+  status === "landed" && (statusAt ?? latest.t) - latest.t > 3 * SEND_INTERVAL_MS;

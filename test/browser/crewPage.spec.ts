@@ -132,6 +132,22 @@ test("a lost signal is not a landing, whatever the viewer's clock says, and the 
   await expect(crew.marker("Landing place")).toBeHidden();
 });
 
+test("a landing whose position has not arrived says that the pin is not the place", async ({
+  stack,
+  openDevice,
+}) => {
+  const flight = shareFlight(stack);
+  await flight.fly(CLIMB, stack.clock.now() - 20 * MINUTE_MS);
+  await flight.declare("landed", stack.clock.now() - 2 * MINUTE_MS);
+  const crew = await openCrewPage(await openDevice(), flight.crewUrl);
+  const warning = crew.page.getByText("The landing position has not arrived");
+  await expect(warning).toBeVisible();
+
+  await flight.report({ t: stack.clock.now(), lat: 51.41, lon: -2.55 });
+  await expect(warning).toBeHidden();
+  await expect(crew.status).toHaveText("LANDED");
+});
+
 test("a removed track leaves the page, and a damaged link says what to do", async ({
   stack,
   openDevice,

@@ -1,3 +1,4 @@
+import type { TrackPoint } from "@crownline/core/flight/track";
 import type { Share } from "../../types/share";
 import type { Foundation } from "../foundation";
 import type { Recorder } from "../recorder/types";
@@ -36,22 +37,29 @@ export const followRecorder = async (needs: Needs): Promise<() => string | undef
     const flight = await findFlight(database, share.flightId);
     const t = flight?.stoppedAt ?? clock.now();
     const lastPoint = await findLastSharedPoint(database, share.flightId, t);
-    await ledger.put(stopped(share, { t, landingAt: flight?.landingAt ?? null }, lastPoint));
+    // A flight that was cut off in the air has its landing at its last point.
+    const landingAt = flight?.landingAt ?? null;
+    const touchedDown = landingAt !== null && lastPoint !== null && landingAt < lastPoint.t;
+    await ledger.put(stopped(share, { t, landingAt: touchedDown ? landingAt : null }, lastPoint));
   }
 
-  let latest = atStart?.latest ?? null;
   recorder.recording.subscribe((recording, before) => {
     if (!recording) return;
-    latest = recording.latest;
     const isNew = before?.phase === "watching" || before?.flightId !== recording.flightId;
     if (isNew && recording.phase !== "watching") resume((goesOn = recording.flightId));
   });
 
+  // At a stop the recorder's state lacks the last delivery, which may hold the whole descent.
+  let delivery: { flightId: string; points: readonly TrackPoint[] } | undefined;
   recorder.subscribe((event) => {
+    if (event.type === "points") delivery = event;
     if (event.type !== "stopped") return;
     if (goesOn === event.flightId) goesOn = undefined;
-    const share = ledger.keptFor(event.flightId).find(isSending);
-    if (share) void ledger.put(stopped(share, event, latest));
+    const delivered = delivery?.flightId === event.flightId ? delivery.points : [];
+    const lastPoint =
+      delivered.findLast(({ t }) => t <= event.t) ?? recorder.recording.getState()?.latest;
+    const share = ledger.keptFor(event.flightId).find(isShared);
+    if (share) void ledger.put(stopped(share, event, lastPoint ?? null));
     onChange();
   });
 

@@ -12,7 +12,7 @@ import { createCouriers } from "./couriers";
 import { followRecorder } from "./followRecorder";
 import { createGroup } from "./group";
 import { openLedger } from "./ledger";
-import { isShared, withdrawn, withSharing } from "./shareChanges";
+import { isShared, resumed, withdrawn, withSharing } from "./shareChanges";
 import type { LiveLink, LiveState, Sharing } from "./types";
 
 const KEY_BYTES = 16;
@@ -108,12 +108,16 @@ export const openLiveLink = async (needs: Needs): Promise<LiveLink> => {
 
     share: ({ withCrew, groupCode }) =>
       enqueue(async () => {
-        const flightId = flightInProgress();
-        if (flightId === undefined) return;
+        const recording = recorder.recording.getState();
+        if (!recording) return;
+        const { flightId, landingAt } = recording;
         const sharing = { withCrew, groupCode: normaliseGroupCode(groupCode) };
         const share = await shareToChange(flightId);
-        if (flightInProgress() !== flightId || !(isShared(share) || isShared(sharing))) return;
-        await ledger.put(withSharing(share, sharing, clock.now()));
+        // After an automatic stop nothing is sent, but the change holds if the balloon flies on.
+        const sends = isShared(sharing) && flightInProgress() === flightId;
+        if (!sends && !isShared(share)) return;
+        const changed = withSharing(share, sharing, { t: clock.now(), landingAt });
+        await ledger.put(sends ? resumed(changed) : changed);
         tick();
       }),
 

@@ -11,37 +11,38 @@ export const resumed = (share: Share): Share => ({
   farewells: share.farewells.filter(({ withCrew }) => withCrew && !share.withCrew),
 });
 
-/** Those who are shut out are told so, with no position, or they would take it for a lost signal. */
-export const withSharing = (share: Share, sharing: Sharing, now: number): Share => {
+/** `landingAt` is null unless a touchdown was seen. */
+type Ending = { t: number; landingAt: number | null };
+
+const lastWord = ({ t, landingAt }: Ending): Pick<Farewell, "status" | "statusAt"> =>
+  landingAt === null ? { status: "ended", statusAt: t } : { status: "landed", statusAt: landingAt };
+
+const narrowedTo = (farewell: Farewell, { withCrew, groupCode }: Sharing): Farewell => ({
+  ...farewell,
+  withCrew: farewell.withCrew && withCrew,
+  groupCode: farewell.groupCode === groupCode ? groupCode : "",
+});
+
+/**
+ * Leaves the share resting. Those who are shut out get no more positions, not even one that was
+ * owed, but they are told so, or they would take it for a lost signal.
+ */
+export const withSharing = (share: Share, sharing: Sharing, ending: Ending): Share => {
   const shutOut = {
     withCrew: share.withCrew && !sharing.withCrew,
     groupCode: isShared(sharing) ? "" : share.groupCode,
   };
-  const farewells: Farewell[] =
-    share.stage === "sending" && isShared(shutOut)
-      ? [...share.farewells, { ...shutOut, status: "ended", statusAt: now, point: null }]
-      : share.farewells;
-  const changed: Share = { ...share, ...sharing, stage: "resting", farewells };
-  return isShared(sharing) ? resumed(changed) : changed;
+  const farewells = share.farewells
+    .map((owed) => (owed.point ? narrowedTo(owed, sharing) : owed))
+    .concat(share.stage === "sending" ? [{ ...shutOut, ...lastWord(ending), point: null }] : [])
+    .filter(isShared);
+  return { ...share, ...sharing, stage: "resting", farewells };
 };
 
-export const stopped = (
-  share: Share,
-  { t, landingAt }: { t: number; landingAt: number | null },
-  lastPoint: Farewell["point"],
-): Share => ({
-  ...share,
-  stage: "resting",
-  farewells: [
-    ...share.farewells,
-    {
-      withCrew: share.withCrew,
-      groupCode: share.groupCode,
-      status: landingAt === null ? "ended" : "landed",
-      statusAt: landingAt ?? t,
-      point: toSharedPoint(lastPoint),
-    },
-  ],
-});
+export const stopped = (share: Share, ending: Ending, lastPoint: Farewell["point"]): Share => {
+  const { withCrew, groupCode } = share;
+  const farewell = { withCrew, groupCode, ...lastWord(ending), point: toSharedPoint(lastPoint) };
+  return { ...share, stage: "resting", farewells: [...share.farewells, farewell] };
+};
 
 export const withdrawn = (share: Share): Share => ({ ...share, stage: "removing", farewells: [] });
