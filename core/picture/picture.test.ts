@@ -15,13 +15,14 @@ test.each([
   const track = [launch, travel(launch, 90, unit.toStored(flown))].map((at, t) => ({
     ...at,
     t,
-    altM: 0,
+    altM: t,
   }));
-  const { takeoff, landing, scaleBar } = pictureMap(track, SIZE, 100, unit);
+  const { takeoff, highest, landing, scaleBar } = pictureMap(track, SIZE, 100, unit);
   expect([takeoff.x, SIZE.width - landing.x]).toEqual([
     expect.closeTo(23, 0),
     expect.closeTo(23, 0),
   ]);
+  expect(highest).toEqual(landing);
   expect(scaleBar.distance).toBe(distance);
   expect(((landing.x - takeoff.x) / scaleBar.length) * distance).toBeCloseTo(flown);
 });

@@ -8,6 +8,7 @@ type PictureMap = {
   framing: Framing;
   paths: ReturnType<typeof trackPaths>;
   takeoff: Pixel;
+  highest: Pixel;
   landing: Pixel;
   /** A round number of the pilot's distance unit, and its length in the picture. */
   scaleBar: { distance: number; decimals: number; length: number };
@@ -47,6 +48,7 @@ export const pictureMap = (
     framing,
     paths: trackPaths(track, place, bandHeightM),
     takeoff: place(first),
+    highest: place(track.reduce((best, point) => (point.altM > best.altM ? point : best))),
     landing: place(last),
     scaleBar: {
       distance,

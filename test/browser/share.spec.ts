@@ -67,3 +67,14 @@ test("without a signal, the picture has a chart in place of the map", async ({ o
   const [ground] = await sharePicture(pilot);
   expect(isBluish(ground), "the ground is the chart's").toBe(true);
 });
+
+test("while a tile hangs, the picture is offered without its map", async ({ openPilot }) => {
+  const pilot = await openPilot({ path: "/logbook" });
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await pilot.page.route("**/dev/tiles/**", (route) => held.then(() => route.continue()));
+  await openImportedFlight(pilot);
+  await expect(pilot.button("Share without the map")).toBeEnabled();
+  letThrough();
+  await expect(pilot.button("Share picture and summary")).toBeEnabled();
+});

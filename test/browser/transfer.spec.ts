@@ -54,6 +54,23 @@ test("importing several files tells what became of each", async ({ openPilot }) 
   await expect(page.getByRole("heading", { name: "Review flight" })).toBeVisible();
 });
 
+test("a tap beside the progress sheet does not cancel the work", async ({ openPilot }) => {
+  const pilot = await openPilot({ path: "/logbook" });
+  const { page } = pilot;
+  await page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    Blob.prototype.arrayBuffer = async function readAfterNextTap() {
+      await new Promise((resolve) => addEventListener("click", () => setTimeout(resolve), true));
+      return arrayBuffer.call(this);
+    };
+  });
+  await importFiles(pilot, { "dawn.gpx": mixedTrackFiles()["dawn.gpx"] });
+  await expect(page.getByRole("dialog", { name: "Importing tracks" })).toBeVisible();
+  await expectAccessible(page);
+  await page.mouse.click(195, 200);
+  await expect(page.getByRole("dialog", { name: "1 flight added" })).toBeVisible();
+});
+
 test("a restore that is cut off, declined or out of space changes nothing", async ({
   openPilot,
 }) => {

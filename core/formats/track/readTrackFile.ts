@@ -64,6 +64,6 @@ export const readTrackFile = async (
   if (file.sizeBytes > MAX_FILE_MB * 1024 * 1024) {
     throw new Refusal(`This file is over ${MAX_FILE_MB} MB. Export fewer flights at a time.`);
   }
-  const log = await readLog(await file.read(0, file.sizeBytes), stretch(progress, 0, 0.5));
-  return findFlights(log, stretch(progress, 0.5, 1));
+  const log = await readLog(await file.read(0, file.sizeBytes), stretch(progress, 0, 0.25));
+  return findFlights(log, stretch(progress, 0.25, 1));
 };

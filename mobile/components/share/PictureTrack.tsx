@@ -1,4 +1,5 @@
 import { formatNumber } from "@crownline/core/display/figures";
+import { MARK } from "@crownline/core/display/mark";
 import { LIGHT_PALETTE } from "@crownline/core/display/palette";
 import { pictureMap } from "@crownline/core/picture/pictureMap";
 import { useMemo, useState } from "react";
@@ -9,6 +10,7 @@ import { useRuntime } from "../../providers/RuntimeProvider";
 import type { SharedFlight } from "../../services/transfer/sharedFlight";
 import { BandedLine } from "../flight/BandedLine";
 import { TileMosaic } from "../map/TileMosaic";
+import { Mark } from "../ui/Mark";
 import { PICTURE } from "./pictureLayout";
 import { PictureSky } from "./PictureSky";
 import { PictureWords } from "./PictureWords";
@@ -19,6 +21,8 @@ const ENLARGEMENT = 4 / 3;
 const DRAWN = { width: PICTURE.width / ENLARGEMENT, height: PICTURE.mapHeight / ENLARGEMENT };
 // In zooms. The preview and the full-size copy use the same tiles, on any screen.
 const TILE_DETAIL = 1.3;
+// It stands on the highest point, and fits the margin round the track.
+const BALLOON_HEIGHT = 30;
 
 const { card, good, ink } = LIGHT_PALETTE;
 
@@ -37,7 +41,7 @@ export const PictureTrack = ({
   );
   if (!map) return <PictureSky scale={scale} />;
 
-  const { framing, paths, takeoff, landing, scaleBar } = map;
+  const { framing, paths, takeoff, highest, landing, scaleBar } = map;
   const size = { width: PICTURE.width * scale, height: PICTURE.mapHeight * scale };
   const zoom = framing.zoom + Math.log2(ENLARGEMENT * scale);
   const tab = { paddingHorizontal: 6 * scale, height: 15 * scale, gap: 4 * scale };
@@ -73,6 +77,15 @@ export const PictureTrack = ({
             strokeWidth={1.8}
           />
         </Svg>
+      </View>
+      <View
+        style={{
+          position: "absolute",
+          left: (highest.x * ENLARGEMENT - (BALLOON_HEIGHT * MARK.width) / MARK.height / 2) * scale,
+          top: (highest.y * ENLARGEMENT - BALLOON_HEIGHT) * scale,
+        }}
+      >
+        <Mark height={BALLOON_HEIGHT * scale} />
       </View>
       <View style={styles.foot}>
         <View style={[styles.tab, tab]}>

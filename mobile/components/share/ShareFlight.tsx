@@ -18,7 +18,7 @@ import { Words } from "../ui/Words";
 import { FlightPicture } from "./FlightPicture";
 
 // On a weak signal, the pilot can then share the picture without its map.
-const WAIT_FOR_TILES_MS = 8 * SECOND_MS;
+const WAIT_FOR_TILES_MS = 2 * SECOND_MS;
 
 type Props = { flight: Flight; points: readonly TrackSample[] };
 
@@ -43,10 +43,11 @@ export const ShareFlight = ({ flight, points }: Props) => {
 
   const [awaitsTiles, setAwaitsTiles] = useState(hasTrack);
   const stopWaiting = useCallback(() => setAwaitsTiles(false), []);
+  const [isLate, setLate] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(stopWaiting, WAIT_FOR_TILES_MS);
+    const timer = setTimeout(() => setLate(true), WAIT_FOR_TILES_MS);
     return () => clearTimeout(timer);
-  }, [stopWaiting]);
+  }, []);
 
   const fileButton = (label: string, fileOf: typeof kmlFile) => (
     <ActionButton
@@ -79,10 +80,10 @@ export const ShareFlight = ({ flight, points }: Props) => {
           {preview && <FlightPicture shared={shared} width={preview.width} />}
         </Card>
         <ActionButton
-          label="Share picture and summary"
+          label={awaitsTiles && isLate ? "Share without the map" : "Share picture and summary"}
           icon="share-variant"
           look="raised"
-          busy={awaitsTiles || sharingPicture.isPending}
+          busy={(awaitsTiles && !isLate) || sharingPicture.isPending}
           onPress={() => sharingPicture.mutate(shared)}
         />
         {hasTrack && (

@@ -22,7 +22,7 @@ const DOUBTS = {
   noTakeoff: "No take-off found",
   drive: "Looks like a drive",
   level: "Hardly climbs, so may not be a flight",
-  waitsAlready: "Another track of that time waits in Review",
+  waitsAlready: "Skipped, as a track of that time waits in Review",
   cutOff: "The file is cut off before the landing",
 };
 

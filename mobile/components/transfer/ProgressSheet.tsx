@@ -11,12 +11,11 @@ type Props = {
   hint: string;
 };
 
-/** Shows while the task runs. */
+/** Shows while the task runs. A tap beside it, to keep the screen awake, cancels nothing. */
 export const ProgressSheet = ({ task: { isPending, done, cancel }, title, hint }: Props) =>
   isPending && (
     <Sheet
       title={title}
-      onClose={cancel}
       footer={<ActionButton label="Cancel" look="tint" disabled={done === 1} onPress={cancel} />}
     >
       <View style={styles.status}>

@@ -3,13 +3,14 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "r
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePalette } from "../../theme/palette";
-import { COLUMN, GAP, GUTTER, RADIUS } from "../../theme/tokens";
+import { COLUMN, GAP, GUTTER, RADIUS, TARGET } from "../../theme/tokens";
 import { IconAction } from "./IconAction";
 import { Words } from "./Words";
 
 type Props = {
   title: string;
-  onClose: () => void;
+  /** Without it, only the sheet's own buttons close it. */
+  onClose?: () => void;
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -22,6 +23,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props) => {
     <Portal>
       <Modal
         visible
+        dismissable={Boolean(onClose)}
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
@@ -44,7 +46,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props) => {
               <Words kind="title" role="heading" numberOfLines={2} style={styles.fill}>
                 {title}
               </Words>
-              <IconAction icon="close" label="Close" tone="muted" onPress={onClose} />
+              {onClose && <IconAction icon="close" label="Close" tone="muted" onPress={onClose} />}
             </View>
 
             <ScrollView
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
+    minHeight: TARGET.ground + 8,
     padding: 8,
     paddingLeft: GUTTER,
     paddingBottom: 0,
