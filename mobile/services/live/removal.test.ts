@@ -33,6 +33,14 @@ test("a track is removed from the server that it was sent to, days later", async
   expect((await findFlight(phone.database, flight.flightId)).liveRoomId).toBeNull();
 });
 
+test("a hotspot's sign-in page is not taken for a removal", async () => {
+  const phone = await rig.openPhone();
+  const flight = await shareAFlight(phone);
+  const hotspot = jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(new Response("Sign in"));
+  await phone.live.removeFromServer(flight.flightId);
+  await expectRemoval(phone, flight).finally(() => hotspot.mockRestore());
+});
+
 test("removing in flight ends sharing, and sharing again makes a new link", async () => {
   const phone = await rig.openPhone();
   const flight = await phone.takeOff(CREW_ONLY);

@@ -6,6 +6,7 @@ import type { Foundation } from "../foundation";
 import { createBackoff } from "./backoff";
 
 const GIVE_UP_AFTER_MS = 60 * SECOND_MS;
+const REMOVED = 204;
 
 /** Asks the server that a track was sent to to remove it, until it has. */
 export const createRemoval = (
@@ -19,14 +20,16 @@ export const createRemoval = (
   const ask = async () => {
     request = { startedAt: clock.now(), controller: new AbortController() };
     try {
-      await ky.delete(`${serverUrl}/rooms/${roomIdOf(writeKey)}`, {
+      const { status } = await ky.delete(`${serverUrl}/rooms/${roomIdOf(writeKey)}`, {
         headers: { Authorization: `Bearer ${writeKey}` },
         signal: request.controller.signal,
         // Both of these would need timers.
         retry: 0,
         timeout: false,
       });
-      await onRemoved();
+      // A hotspot's sign-in page answers 200 to anything.
+      if (status === REMOVED) await onRemoved();
+      else backoff.fail();
     } catch {
       backoff.fail();
     }
