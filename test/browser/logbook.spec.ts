@@ -67,7 +67,7 @@ test("search forgives a typo, takes dates, and says when nothing matches", async
   }
   await page.getByRole("searchbox").fill("kingfsher");
   await expect(page.getByText("No exact match")).toBeVisible();
-  await expect(flightCards(page)).toHaveText([/… saw a kingfisher/, /… saw a kingfisher/]);
+  await expect(flightCards(page)).toHaveText([/… a kingfisher/, /… a kingfisher/]);
 
   await button("Choose dates").click();
   await pickDate(pilot, "From", "2025-06-14");

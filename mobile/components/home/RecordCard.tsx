@@ -13,7 +13,8 @@ export const RecordCard = () => {
   const { altitude } = useUnits();
   const progress = useRecording((recording) => {
     if (!recording || recording.phase === "watching") return null;
-    const { phase, latest } = recording;
+    const { phase, latest, stopsAt } = recording;
+    if (stopsAt !== null) return "Landing detected – stopping soon";
     return phase === "flying" && latest
       ? `${PHASES.flying} at ${formatQuantity(latest.altM, altitude)}`
       : PHASES[phase];
