@@ -106,6 +106,23 @@ test("each fault has a banner that goes when the fault does", async ({ openPilot
   await expect(banner).toHaveCount(0);
 });
 
+test("when the banners outgrow a short screen, Stop and the map's buttons stay clear", async ({
+  openPilot,
+}) => {
+  const { page, button, set } = await openPilot({
+    conditions: { permission: "foreground", gps: "none", speed: 1 },
+    device: { viewport: { width: 360, height: 480 } },
+  });
+  await startRecording(page, { shareWithCrew: true });
+  await set({ signal: false });
+  await expect(page.getByRole("alert")).toHaveCount(3);
+  for (const name of ["Hold to stop", "Recentre"]) {
+    await expect(button(name)).toBeInViewport({ ratio: 1 });
+  }
+  await button("Understood").click();
+  await expect(page.getByRole("alert")).toHaveCount(2);
+});
+
 test("the map follows the balloon until it is dragged, and again after Recentre", async ({
   openPilot,
 }) => {

@@ -5,6 +5,7 @@ import type { Recording } from "../../services/recorder/types";
 import { SHADOW } from "../../theme/tokens";
 import { canRecord, LocationNotice } from "../preflight/LocationNotice";
 import { Notice } from "../ui/Notice";
+import { ForegroundWarning } from "./ForegroundWarning";
 
 const GPS_WEAK = { kind: "warning", icon: "crosshairs-question", title: "GPS weak" } as const;
 const GPS_NOTICES = {
@@ -53,6 +54,7 @@ const FlightBanners = ({ gps, storageFailing }: Props) => {
           style={SHADOW}
         />
       )}
+      <ForegroundWarning />
     </>
   );
 };

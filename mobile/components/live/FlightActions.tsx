@@ -6,7 +6,6 @@ import { useStopFlight } from "../../hooks/useStopFlight";
 import { ActionButton } from "../ui/ActionButton";
 import { Columns } from "../ui/Columns";
 import { CrewLinkSheet } from "./CrewLinkSheet";
-import { ForegroundWarning } from "./ForegroundWarning";
 import { HoldToStop } from "./HoldToStop";
 import { MAP_GAP } from "./layout";
 
@@ -18,7 +17,6 @@ const Actions = ({ flightId }: Props) => {
   const [sheet, setSheet] = useFlightSheet<"crewLink">();
   return (
     <>
-      <ForegroundWarning />
       <Columns style={styles.row}>
         <ActionButton
           label={

@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
     minHeight: TARGET.flight,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.control,
     overflow: "hidden",
   },

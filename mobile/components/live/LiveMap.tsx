@@ -89,7 +89,7 @@ export const LiveMap = () => {
           { paddingTop: insets.top + MAP_GAP, paddingBottom: insets.bottom + ATTRIBUTION_HEIGHT },
         ]}
       >
-        <View style={styles.stack} onLayout={onHeadLayout}>
+        <View style={[styles.stack, styles.head]} onLayout={onHeadLayout}>
           <MapHead
             scene={scene}
             here={here}
@@ -151,4 +151,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { flex: 1, gap: MAP_GAP, paddingHorizontal: MAP_MARGIN, pointerEvents: "box-none" },
   stack: { ...COLUMN, gap: MAP_GAP, pointerEvents: "box-none" },
+  head: { flexShrink: 1 },
 });

@@ -42,44 +42,53 @@ export const MapHead = ({
       {recording && <InstrumentStrip recording={recording} />}
       <View style={styles.row}>
         <MapButton icon="arrow-left" label="Back" onPress={goBack} />
-        <ScrollView
-          tabIndex={0}
-          bounces={false}
-          style={[styles.messages, { maxHeight: messagesHeight }]}
-          contentContainerStyle={styles.list}
-        >
-          {recording ? (
-            <Banners gps={recording.gps} storageFailing={recording.storageFailing} />
-          ) : (
-            !isLocated && <LocationNotice style={SHADOW} />
-          )}
-          {target && !recording?.stopsAt && (
-            <TargetCard
-              name={target.name}
-              steering={steering ?? (here && steerTo(here, target, []))}
-              hasWinds={bands.some(({ wind }) => wind)}
-              onClear={() => aiming.mutate(null)}
-            />
-          )}
-          {hidesShapes ? (
-            <Notice
-              icon="magnify-plus-outline"
-              title="Zoom in to see every overlay shape"
-              style={SHADOW}
-            />
-          ) : (
-            isAtEase &&
-            !target && <MapHint title={recording ? "Waiting for take-off" : "Not recording"} />
-          )}
-        </ScrollView>
+        <View style={styles.beside}>
+          <ScrollView
+            tabIndex={0}
+            bounces={false}
+            style={[styles.messages, { maxHeight: messagesHeight }]}
+            contentContainerStyle={styles.list}
+          >
+            {recording ? (
+              <Banners gps={recording.gps} storageFailing={recording.storageFailing} />
+            ) : (
+              !isLocated && <LocationNotice style={SHADOW} />
+            )}
+            {target && !recording?.stopsAt && (
+              <TargetCard
+                name={target.name}
+                steering={steering ?? (here && steerTo(here, target, []))}
+                hasWinds={bands.some(({ wind }) => wind)}
+                onClear={() => aiming.mutate(null)}
+              />
+            )}
+            {hidesShapes ? (
+              <Notice
+                icon="magnify-plus-outline"
+                title="Zoom in to see every overlay shape"
+                style={SHADOW}
+              />
+            ) : (
+              isAtEase &&
+              !target && <MapHint title={recording ? "Waiting for take-off" : "Not recording"} />
+            )}
+          </ScrollView>
+        </View>
       </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: MAP_GAP, pointerEvents: "box-none" },
+  row: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: MAP_GAP,
+    pointerEvents: "box-none",
+  },
+  beside: { flex: 1, alignSelf: "stretch", pointerEvents: "box-none" },
   // Scrolls if all goes wrong at once, so that Stop stays on screen. The margin is for shadows.
-  messages: { flex: 1, margin: -MAP_GAP },
+  messages: { flexGrow: 0, margin: -MAP_GAP },
   list: { gap: MAP_GAP, padding: MAP_GAP },
 });

@@ -87,7 +87,13 @@ export const MapTools = ({
 };
 
 const styles = StyleSheet.create({
-  room: { flex: 1, flexDirection: "row", alignItems: "flex-end", pointerEvents: "box-none" },
+  room: {
+    flex: 1,
+    minHeight: TARGET.flight,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    pointerEvents: "box-none",
+  },
   buttons: { gap: MAP_GAP, marginLeft: "auto", pointerEvents: "box-none" },
   inRow: { flexDirection: "row" },
 });

@@ -47,7 +47,7 @@ export const startRecording = async (page: Page, preflight: Preflight = {}): Pro
   if (shareWithCrew !== undefined) await sheet.getByRole("switch").setChecked(shareWithCrew);
   if (groupCode !== undefined) await sheet.getByLabel("Group code").fill(groupCode);
   await sheet.getByRole("button", { name: "Start", exact: true }).click();
-  await expect(page.getByRole("button", { name: "Hold to stop" })).toBeVisible();
+  await page.getByRole("button", { name: "Hold to stop" }).waitFor();
 };
 
 /** From the Live Map to Review. */
