@@ -83,6 +83,21 @@ test("arrows that are older than the middle's forecast give their own age", asyn
   await expect(page.getByText("Some arrows are from 9 h ago")).toBeVisible();
 });
 
+test("a view of one launch field still has an arrow", async ({ openPilot }) => {
+  const { page } = await openPilot({ path: "/weather" });
+  await expect(windArrows(page).nth(5)).toBeVisible();
+  await page.mouse.move(200, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(windArrows(page)).toHaveCount(1, { timeout: 2000 });
+    const arrow = await windArrows(page).boundingBox({ timeout: 2000 });
+    expect(arrow && 2 * arrow.x + arrow.width, "in the middle").toBeCloseTo(
+      page.viewportSize()?.width ?? NaN,
+      -1,
+    );
+  }).toPass();
+});
+
 test("a level below the ground says so and shows no wind", async ({ openPilot }) => {
   const { page, button } = await openPilot();
   await putLevelBelowGround(page, "925hPa");

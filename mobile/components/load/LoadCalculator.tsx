@@ -120,7 +120,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
         />
       }
       band={
-        <View style={[styles.band, { backgroundColor: palette.card }]}>
+        <View style={[styles.band, { backgroundColor: palette.card, borderColor: palette.rule }]}>
           <View role="region" aria-label="Result" style={styles.result}>
             <LoadResult liftKg={reckoning.liftKg} load={load} verdict={verdict} />
             <Words kind="fine" tone="muted" centred maxFontSizeMultiplier={1.25}>
@@ -134,7 +134,7 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
         {!airHolds && (
           <Notice
             kind="warning"
-            title={`These figures are for ${formatDay(airAt)} ${formatTime(airAt)}`}
+            title={`Entered for ${formatDay(airAt)} ${formatTime(airAt)}`}
             detail="Check the elevation, temperatures and pressure for this flight."
           >
             <ActionButton label="I have checked them" look="raised" compact onPress={confirmAir} />
@@ -194,6 +194,6 @@ export const LoadCalculator = ({ balloons, saved, launch }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  band: { ...SHADOW, zIndex: 1 },
+  band: { ...SHADOW, zIndex: 1, borderBottomWidth: 1 },
   result: { ...COLUMN, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 4, gap: 3 },
 });

@@ -14,7 +14,7 @@ const linesOf = (
   load: LoadFigures,
   { mass, altitude, temperature, pressure }: Units,
 ): Record<string, (Line | null)[]> => {
-  const { ceiling, maxTakeoffMassKg, passengersKg } = load;
+  const { ceiling, elevationM, maxTakeoffMassKg, passengersKg } = load;
   const capacity = (kg: number) => `${formatCapacity(kg, mass)} ${mass.symbol}`;
   const weight = (kg: number) => formatQuantity(kg, mass);
   const degrees = (tempC: number) => formatQuantity(tempC, temperature);
@@ -23,7 +23,7 @@ const linesOf = (
   return {
     Limits: [
       {
-        name: "Lift at the field",
+        name: `Lift at the field${elevationM === null ? "" : `, ${formatQuantity(elevationM, altitude)}`}`,
         basis: `${degrees(load.ambientTempC)} · field pressure ${formatQuantity(load.pressureHpa, pressure)}`,
         figure: capacity(load.liftKg),
       },

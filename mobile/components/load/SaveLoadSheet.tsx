@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useFlightsForLoad } from "../../hooks/useFlightsForLoad";
 import { useSaveLoad } from "../../hooks/useSaveLoad";
 import { askToConfirm } from "../../utils/confirm";
-import { formatDay, formatTime } from "../../utils/dates";
+import { formatShortDate, formatTime } from "../../utils/dates";
 import { showDone } from "../../utils/toasts";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/Sheet";
@@ -49,7 +49,7 @@ export const SaveLoadSheet = ({ load, onClose }: Props) => {
               key={id}
               icon={status === "recording" ? "record-circle-outline" : "airballoon-outline"}
               title={site || UNNAMED[status]}
-              detail={dotted(formatDay(t), formatTime(t), balloonName)}
+              detail={dotted(formatShortDate(t), formatTime(t), balloonName)}
               disabled={saving.isPending}
               onPress={async () =>
                 (loadSavedAt === null || (await askToConfirm(REPLACE))) && save(id)

@@ -11,6 +11,7 @@ import { Icon } from "../ui/Icon";
 import { Words } from "../ui/Words";
 import { SUN_EVENTS } from "./SunRow";
 
+export const STRIP = { height: 10, borderRadius: 5 };
 const LABEL_WIDTH = 58;
 const DAYLIGHT = DARK_PALETTE.warning;
 
@@ -67,7 +68,7 @@ export const DaylightStrip = memo(function DaylightStrip({ from, to, ...place }:
 
 const styles = StyleSheet.create({
   whole: { gap: 8 },
-  strip: { flexDirection: "row", height: 10, borderRadius: 5, overflow: "hidden" },
+  strip: { ...STRIP, flexDirection: "row", overflow: "hidden" },
   labels: { height: 16 },
   label: {
     position: "absolute",

@@ -60,7 +60,7 @@ export const HourlyTable = ({ forecast, columns, from, t, onChoose }: Props) => 
             <Words
               kind="label"
               tone="primary"
-              style={[styles.day, { backgroundColor: palette.card }]}
+              style={[styles.day, { backgroundColor: palette.card, borderColor: palette.rule }]}
             >
               {item}
             </Words>
@@ -86,5 +86,5 @@ export const HourlyTable = ({ forecast, columns, from, t, onChoose }: Props) => 
 const styles = StyleSheet.create({
   table: { flex: 1 },
   hour: { paddingHorizontal: GUTTER },
-  day: { paddingHorizontal: GUTTER, paddingVertical: 6 },
+  day: { paddingHorizontal: GUTTER, paddingVertical: 6, borderBottomWidth: 1 },
 });

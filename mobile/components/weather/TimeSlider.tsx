@@ -8,7 +8,7 @@ import { usePalette } from "../../theme/palette";
 import { TARGET } from "../../theme/tokens";
 import { formatDay, formatTime } from "../../utils/dates";
 import { IconAction } from "../ui/IconAction";
-import { DaylightStrip } from "./DaylightStrip";
+import { DaylightStrip, STRIP } from "./DaylightStrip";
 
 // The slider takes 0 for no value, and would stay where it was.
 const FIRST_STEP = 1;
@@ -43,6 +43,7 @@ const Thumb = memo(function Thumb({ from, t, onChange }: Omit<Props, "place">) {
 });
 
 export const TimeSlider = ({ from, t, place, onChange }: Props) => {
+  const palette = usePalette();
   const to = from + HOURS_AHEAD * HOUR_MS;
   return (
     <View style={styles.row}>
@@ -54,7 +55,11 @@ export const TimeSlider = ({ from, t, place, onChange }: Props) => {
       />
       <View style={styles.track}>
         <View style={styles.daylight}>
-          {place && <DaylightStrip from={from} to={to} lat={place.lat} lon={place.lon} />}
+          {place ? (
+            <DaylightStrip from={from} to={to} lat={place.lat} lon={place.lon} />
+          ) : (
+            <View style={[STRIP, { backgroundColor: palette.rule }]} />
+          )}
         </View>
         <Thumb from={from} t={t} onChange={onChange} />
       </View>

@@ -58,10 +58,12 @@ export const WeatherMap = () => {
   const spot = useForecast(spotCell);
   // On a weak signal the one small forecast comes first, and the arrows after it.
   const { field, fieldFailed } = useWindField(cells ?? [], !spot.busy && !spot.error);
-  const markers = useMemo(
-    () => windMarkers(field ?? [], { t, level, units }),
-    [field, t, level, units],
-  );
+  // A close view can fall between the grid's points. Its one arrow then stands in the middle.
+  const loneArrowAt = view && cells?.length === 0 ? view.centre : null;
+  const markers = useMemo(() => {
+    const shown = loneArrowAt && spot.forecast ? [{ ...spot.forecast, ...loneArrowAt }] : field;
+    return windMarkers(shown ?? [], { t, level, units });
+  }, [field, spot.forecast, loneArrowAt, t, level, units]);
   const hour = spot.forecast ? hourAt(spot.forecast, t) : undefined;
 
   const openTable = (place: Position | null | undefined) =>
@@ -114,7 +116,7 @@ export const WeatherMap = () => {
             onMarkerPress={(id) => openTable(markers.find((marker) => marker.id === id)?.position)}
           />
         )}
-        {spotCell && <Crosshair />}
+        {spotCell && !loneArrowAt && <Crosshair />}
         {access === "notAsked" && (
           <ActionButton
             label="Use my position"
@@ -153,7 +155,7 @@ export const WeatherMap = () => {
             value={level}
             onChange={setLevel}
           />
-          <TimeSlider from={from} t={t} place={view?.centre ?? null} onChange={setChosenTime} />
+          <TimeSlider from={from} t={t} place={spotCell} onChange={setChosenTime} />
           <Provenance forecast={spot.forecast} now={now} />
         </View>
       </View>
