@@ -52,12 +52,15 @@ export const createActiveFlight = (
     unsaved = [];
     failedAt = null;
     if (stoppedOrResumed && next.stoppedAt !== null) {
-      const { landingAt, touchedDown } = flightAtEnd(tracker.state.detector, tracker.recent);
+      const { landingAt, touchedDown, isDrive } = flightAtEnd(
+        tracker.state.detector,
+        tracker.recent,
+      );
       news.push({
         type: "stopped",
         flightId,
         t: next.stoppedAt,
-        landingAt: touchedDown ? landingAt : null,
+        landingAt: touchedDown && !isDrive ? landingAt : null,
         automatic: !next.ended,
       });
     }
@@ -128,6 +131,7 @@ export const createActiveFlight = (
         startedAt,
         takeoffAt,
         landingAt,
+        isDrive: landingAt !== null && tracker.state.detector.best?.kind === "drive",
         stopsAt: outing.stopsAt,
         latest: tracker.recent.at(-1) ?? null,
         gps: gpsState(),

@@ -94,6 +94,13 @@ describe("the countdown", () => {
     expect(roughly((await flight()).landingAt)).toBe(600);
   });
 
+  it("follows a drive alone, but tells of no touchdown", async () => {
+    const { feed, state, seen } = await startRecorderRig();
+    await feed(simulate([stand(100), ...DRIVE, stand(200)]));
+    expect(state()).toMatchObject({ phase: "watching", isDrive: true });
+    expect(seen.events.find(({ type }) => type === "stopped").landingAt).toBeNull();
+  });
+
   it("follows a shallow flight at road speed", async () => {
     const { feed, flight } = await startRecorderRig();
     await feed(

@@ -13,6 +13,8 @@ export type Recording = {
   takeoffAt: number | null;
   /** The latest landing. Null while flying. */
   landingAt: number | null;
+  /** What has come to rest is only a drive, perhaps to the launch field. */
+  isDrive: boolean;
   /** When the countdown ends, while one runs. */
   stopsAt: number | null;
   latest: TrackPoint | null;
