@@ -24,7 +24,7 @@ export const Sheet = ({ title, onClose, footer, children }: Props) => {
       <Modal
         visible
         dismissable={Boolean(onClose)}
-        onDismiss={onClose}
+        onDismiss={() => onClose?.()}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
         contentContainerStyle={styles.fill}
