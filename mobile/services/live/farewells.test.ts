@@ -38,6 +38,20 @@ test("a phone that died in the air reports no landing when it is next opened", a
   expect((await roomAt(crewUrl)).status).toBe("ended");
 });
 
+test("arriving at the launch field by road is no landing", async () => {
+  const phone = await rig.openPhone();
+  const flightId = await phone.recorder.start({ balloon: null, passengers: 0 });
+  const drive = { kind: "move", seconds: 240, towardsDeg: 200, speedMs: 20, toAltM: 100 };
+  await phone.record(stand(30), drive, stand(150));
+  expect(phone.recorder.recording.getState().phase).toBe("landed");
+  await phone.live.share(CREW_ONLY);
+  await phone.untilStatus(phone.state().crewUrl, "waiting");
+  await phone.record(stand(90));
+  await untilAllIsSaid(phone, flightId);
+
+  expect(phone.sent.map(({ status }) => status)).not.toContain("landed");
+});
+
 test("fixes that come in one late batch give the landing place, and nothing after the stop", async () => {
   const { phone, flightId, crewUrl } = await flyingPhone();
   const readings = phone.readingsFor(DESCEND, stand(300));

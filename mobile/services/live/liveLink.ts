@@ -110,7 +110,8 @@ export const openLiveLink = async (needs: Needs): Promise<LiveLink> => {
       enqueue(async () => {
         const recording = recorder.recording.getState();
         if (!recording) return;
-        const { flightId, landingAt } = recording;
+        const { flightId } = recording;
+        const landingAt = recording.isDrive ? null : recording.landingAt;
         const sharing = { withCrew, groupCode: normaliseGroupCode(groupCode) };
         const share = await shareToChange(flightId);
         // After an automatic stop nothing is sent, but the change holds if the balloon flies on.

@@ -14,13 +14,14 @@ export const toSharedPoint = (point: Farewell["point"]): Farewell["point"] => {
 };
 
 export const reportOfRecording = (
-  { phase, startedAt, takeoffAt, landingAt, latest }: Recording,
+  { phase, startedAt, takeoffAt, landingAt, isDrive, latest }: Recording,
   { withCrew, groupCode }: Sharing,
 ): Report => ({
   withCrew,
   groupCode,
   point: toSharedPoint(latest),
-  status: phase === "watching" ? "landed" : phase,
+  // Arriving at the launch field is no landing.
+  status: isDrive ? "waiting" : phase === "watching" ? "landed" : phase,
   statusAt: landingAt ?? takeoffAt ?? startedAt,
   isLast: false,
 });
