@@ -176,3 +176,8 @@
   border-radius: 12px;
   font: 20px Barlow_500Medium, sans-serif;
 }
+
+/* Leaflet would lift a marker's drawing above its text. */
+.map .map-marker svg {
+  z-index: auto;
+}

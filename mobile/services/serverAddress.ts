@@ -15,4 +15,7 @@ export const readServerAddress = (typed: string): string | null => {
 export const isCrownlineServer = (serverUrl: string): Promise<boolean> =>
   ky(`${serverUrl}/config`, { retry: 0, timeout: 6 * SECOND_MS })
     .json()
-    .then((reply) => configReplySchema.safeParse(reply).success, () => false);
+    .then(
+      (reply) => configReplySchema.safeParse(reply).success,
+      () => false,
+    );

@@ -1,2 +1,7 @@
 /** What app.config.ts hands to the running app, as Expo's `extra`. */
-export type BuildSettings = { serverUrl: string; tileUrl?: string; userAgent: string; hasFirebase: boolean };
+export type BuildSettings = {
+  serverUrl: string;
+  tileUrl?: string;
+  userAgent: string;
+  hasFirebase: boolean;
+};
