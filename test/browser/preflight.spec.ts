@@ -56,7 +56,7 @@ test("the map opens without recording or asking, and leads to a start", async ({
 test("sharing starts off and is remembered, and balloon and passengers reach Review", async ({
   openPilot,
 }) => {
-  const pilot = await openPilot({ path: "/balloons" });
+  const pilot = await openPilot({ path: "/balloons", conditions: { speed: 1 } });
   const { page, button, open } = pilot;
   await addBalloon(pilot, { Name: "Harlequin" });
   await addBalloon(pilot, { Name: "Morning Star" });
