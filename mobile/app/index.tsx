@@ -5,7 +5,7 @@ import { RecordCard } from "../components/home/RecordCard";
 import { Shortcuts } from "../components/home/Shortcuts";
 import { WaitingFlight } from "../components/home/WaitingFlight";
 import { Screen } from "../components/ui/Screen";
-import { useSettleRestore } from "../hooks/useSettleRestore";
+import { useSettleRestore } from "../hooks/transfer/useSettleRestore";
 
 const Home = () => {
   useSettleRestore();

@@ -4,8 +4,8 @@ import { ActionButton } from "../components/ui/ActionButton";
 import { Loaded } from "../components/ui/Loaded";
 import { Screen } from "../components/ui/Screen";
 import { StateCard } from "../components/ui/StateCard";
-import { useBalloons } from "../hooks/useBalloons";
-import { useLoadDraft } from "../hooks/useLoadDraft";
+import { useBalloons } from "../hooks/balloons/useBalloons";
+import { useLoadDraft } from "../hooks/load/useLoadDraft";
 import { readLaunchParams } from "../utils/launchParams";
 
 const LoadScreen = () => {

@@ -3,9 +3,9 @@ import { ActionButton } from "../components/ui/ActionButton";
 import { Loaded } from "../components/ui/Loaded";
 import { Screen } from "../components/ui/Screen";
 import { StateCard } from "../components/ui/StateCard";
-import { useImportOverlay } from "../hooks/useImportOverlay";
-import { useOverlays } from "../hooks/useOverlays";
-import { usePickFiles } from "../hooks/usePickFiles";
+import { useImportOverlay } from "../hooks/overlays/useImportOverlay";
+import { useOverlays } from "../hooks/overlays/useOverlays";
+import { usePickFiles } from "../hooks/transfer/usePickFiles";
 
 const Overlays = () => {
   const picking = usePickFiles();

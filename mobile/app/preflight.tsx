@@ -1,6 +1,6 @@
 import { PreflightSheet } from "../components/preflight/PreflightSheet";
-import { useBalloons } from "../hooks/useBalloons";
-import { useLatestFlight } from "../hooks/useLatestFlight";
+import { useBalloons } from "../hooks/balloons/useBalloons";
+import { useLatestFlight } from "../hooks/flights/useLatestFlight";
 
 const Preflight = () => {
   const balloons = useBalloons();

@@ -12,8 +12,8 @@ export type LocationAccess =
 /** While tracking, fixes arrive through `Runtime.deliver`, which the entry point connects. */
 export type LocationSource = {
   access(): Promise<LocationAccess>;
-  /** Asks for the foreground permission, then for "always". */
-  requestAccess(): Promise<LocationAccess>;
+  /** Asks for the foreground permission first. Only a recording has reason to go on to "always". */
+  requestAccess(wanted: "foreground" | "always"): Promise<LocationAccess>;
   openSystemSettings(): Promise<void>;
   /** Safe to call again while tracking. */
   startTracking(): Promise<void>;

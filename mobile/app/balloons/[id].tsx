@@ -3,7 +3,7 @@ import { BalloonForm } from "../../components/balloons/BalloonForm";
 import { Loaded } from "../../components/ui/Loaded";
 import { Screen } from "../../components/ui/Screen";
 import { StateCard } from "../../components/ui/StateCard";
-import { useBalloons } from "../../hooks/useBalloons";
+import { useBalloons } from "../../hooks/balloons/useBalloons";
 
 const EditBalloon = () => {
   const { id } = useLocalSearchParams<{ id: string }>();

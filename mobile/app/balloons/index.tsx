@@ -4,7 +4,7 @@ import { ActionButton } from "../../components/ui/ActionButton";
 import { Loaded } from "../../components/ui/Loaded";
 import { Screen } from "../../components/ui/Screen";
 import { StateCard } from "../../components/ui/StateCard";
-import { useBalloons } from "../../hooks/useBalloons";
+import { useBalloons } from "../../hooks/balloons/useBalloons";
 
 const Balloons = () => (
   <Screen

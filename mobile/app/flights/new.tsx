@@ -4,9 +4,9 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { balloonChange } from "../../components/review/flightFields";
 import { FlightForm } from "../../components/review/FlightForm";
-import { useAddFlight } from "../../hooks/useAddFlight";
-import { useBalloons } from "../../hooks/useBalloons";
-import { useLatestFlight } from "../../hooks/useLatestFlight";
+import { useAddFlight } from "../../hooks/flights/useAddFlight";
+import { useBalloons } from "../../hooks/balloons/useBalloons";
+import { useLatestFlight } from "../../hooks/flights/useLatestFlight";
 import { useRuntime } from "../../providers/RuntimeProvider";
 
 const NewFlight = () => {

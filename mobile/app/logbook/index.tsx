@@ -9,7 +9,7 @@ import { TransferMenu } from "../../components/transfer/TransferMenu";
 import { IconAction } from "../../components/ui/IconAction";
 import { Loaded } from "../../components/ui/Loaded";
 import { Screen } from "../../components/ui/Screen";
-import { useLogbook } from "../../hooks/useLogbook";
+import { useLogbook } from "../../hooks/flights/useLogbook";
 
 const Logbook = () => {
   const [query, setQuery] = useState(EVERY_FLIGHT);

@@ -6,7 +6,7 @@ import { ActionButton } from "../../components/ui/ActionButton";
 import { Loaded } from "../../components/ui/Loaded";
 import { Notice } from "../../components/ui/Notice";
 import { Screen } from "../../components/ui/Screen";
-import { useLogbook } from "../../hooks/useLogbook";
+import { useLogbook } from "../../hooks/flights/useLogbook";
 
 const Totals = () => {
   const {

@@ -3,7 +3,7 @@ import { dotted } from "@crownline/core/logbook/wording";
 import type { Balloon } from "@crownline/core/records/balloon";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { GAP } from "../../theme/tokens";
 import { Card } from "../ui/Card";
 import { Columns } from "../ui/Columns";

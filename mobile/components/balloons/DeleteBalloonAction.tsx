@@ -1,6 +1,6 @@
 import type { Balloon } from "@crownline/core/records/balloon";
-import { useDeleteBalloon } from "../../hooks/useDeleteBalloon";
-import { useDraftBalloonId } from "../../hooks/useDraftBalloonId";
+import { useDeleteBalloon } from "../../hooks/balloons/useDeleteBalloon";
+import { useDraftBalloonId } from "../../hooks/load/useDraftBalloonId";
 import { askToConfirm } from "../../utils/confirm";
 import { IconAction } from "../ui/IconAction";
 

@@ -5,9 +5,9 @@ import type { FlightTimes } from "@crownline/core/logbook/times";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { useSize } from "../../hooks/useSize";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { BandedLine } from "./BandedLine";
 

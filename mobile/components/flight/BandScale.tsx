@@ -2,8 +2,8 @@ import { formatQuantity, formatValue } from "@crownline/core/display/figures";
 import type { TrackSample } from "@crownline/core/flight/track";
 import { pictureLegend } from "@crownline/core/picture/pictureLegend";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
-import { useUnits } from "../../hooks/useUnits";
+import { useSettings } from "../../hooks/settings/useSettings";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { Words } from "../ui/Words";
 

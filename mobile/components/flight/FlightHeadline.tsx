@@ -1,6 +1,6 @@
 import { formatDuration, formatValue, NO_FIGURE } from "@crownline/core/display/figures";
 import type { Flight } from "@crownline/core/records/flight";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Columns } from "../ui/Columns";
 import { Figure } from "../ui/Figure";
 

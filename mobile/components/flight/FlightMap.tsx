@@ -2,7 +2,7 @@ import { boundsOf, travel } from "@crownline/core/flight/geo";
 import type { Position, TrackSample } from "@crownline/core/flight/track";
 import { useMemo } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { BaseMap } from "../map/BaseMap";
 import { trackBatches } from "../map/trackLines";
 import { dotMarker } from "./dotMarker";

@@ -1,5 +1,5 @@
-import { useDeleteFlight } from "../../hooks/useDeleteFlight";
-import { useIsOnServer } from "../../hooks/useIsOnServer";
+import { useDeleteFlight } from "../../hooks/flights/useDeleteFlight";
+import { useIsOnServer } from "../../hooks/live/useIsOnServer";
 import { askToConfirm } from "../../utils/confirm";
 import { goBack } from "../../utils/navigation";
 import { IconAction } from "../ui/IconAction";

@@ -1,5 +1,5 @@
-import { useIsOnServer } from "../../hooks/useIsOnServer";
-import { useRemoveFromServer } from "../../hooks/useRemoveFromServer";
+import { useIsOnServer } from "../../hooks/live/useIsOnServer";
+import { useRemoveFromServer } from "../../hooks/live/useRemoveFromServer";
 import { askToConfirm } from "../../utils/confirm";
 import { showDone } from "../../utils/toasts";
 import { ActionButton } from "../ui/ActionButton";

@@ -2,7 +2,7 @@ import { formatValue } from "@crownline/core/display/figures";
 import type { TrackPoint } from "@crownline/core/flight/track";
 import type { Flight } from "@crownline/core/records/flight";
 import { SECOND_MS } from "@crownline/core/time";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Card } from "../ui/Card";
 import { Columns } from "../ui/Columns";
 import { Figure } from "../ui/Figure";

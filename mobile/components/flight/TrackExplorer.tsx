@@ -9,7 +9,7 @@ import { Redirect } from "expo-router";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { GAP, GUTTER } from "../../theme/tokens";
 import { Figure } from "../ui/Figure";

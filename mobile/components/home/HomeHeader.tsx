@@ -2,7 +2,7 @@ import { sunTimes } from "@crownline/core/flight/daylight";
 import { MINUTE_MS } from "@crownline/core/time";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useCurrentPosition } from "../../hooks/useCurrentPosition";
+import { useCurrentPosition } from "../../hooks/location/useCurrentPosition";
 import { useNow } from "../../hooks/useNow";
 import { GAP } from "../../theme/tokens";
 import { formatTime } from "../../utils/dates";

@@ -3,7 +3,7 @@ import { type Flight, outlineTrack } from "@crownline/core/records/flight";
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLatestFlight } from "../../hooks/useLatestFlight";
+import { useLatestFlight } from "../../hooks/flights/useLatestFlight";
 import { GAP, GUTTER } from "../../theme/tokens";
 import { formatDay } from "../../utils/dates";
 import { FlightHeadline } from "../flight/FlightHeadline";

@@ -1,8 +1,8 @@
 import { formatQuantity } from "@crownline/core/display/figures";
 import { router } from "expo-router";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useRecording } from "../../hooks/useRecording";
-import { useUnits } from "../../hooks/useUnits";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
+import { useRecording } from "../../hooks/recording/useRecording";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { canRecord, LocationNotice } from "../preflight/LocationNotice";
 import { HeroButton } from "./HeroButton";
 

@@ -1,6 +1,6 @@
 import { dotted } from "@crownline/core/logbook/wording";
 import { router } from "expo-router";
-import { useUnreviewedFlights } from "../../hooks/useUnreviewedFlights";
+import { useUnreviewedFlights } from "../../hooks/flights/useUnreviewedFlights";
 import { formatDay, formatTime } from "../../utils/dates";
 import { Card } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";

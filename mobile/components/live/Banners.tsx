@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useLiveState } from "../../hooks/useLiveState";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
+import { useLiveState } from "../../hooks/live/useLiveState";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
 import type { Recording } from "../../services/recorder/types";
 import { SHADOW } from "../../theme/tokens";
 import { canRecord, LocationNotice } from "../preflight/LocationNotice";

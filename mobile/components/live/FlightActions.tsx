@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
-import { useFlightSheet } from "../../hooks/useFlightSheet";
-import { useLiveState } from "../../hooks/useLiveState";
-import { useStopFlight } from "../../hooks/useStopFlight";
+import { useFlightSheet } from "../../hooks/live/useFlightSheet";
+import { useLiveState } from "../../hooks/live/useLiveState";
+import { useStopFlight } from "../../hooks/recording/useStopFlight";
 import { ActionButton } from "../ui/ActionButton";
 import { Columns } from "../ui/Columns";
 import { CrewLinkSheet } from "./CrewLinkSheet";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
 import { SHADOW } from "../../theme/tokens";
 import { FOREGROUND_WARNING } from "../preflight/LocationNotice";
 import { ActionButton } from "../ui/ActionButton";

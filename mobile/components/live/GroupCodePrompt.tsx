@@ -1,4 +1,4 @@
-import { useChangeGroupCode } from "../../hooks/useChangeGroupCode";
+import { useChangeGroupCode } from "../../hooks/live/useChangeGroupCode";
 import { groupCodeRule } from "../../utils/fieldRules";
 import { TextPrompt } from "../form/TextPrompt";
 

@@ -7,7 +7,7 @@ import {
 import { CALM_MS } from "@crownline/core/flight/projection";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import type { Recording } from "../../services/recorder/types";
 import { usePalette } from "../../theme/palette";
 import { Card } from "../ui/Card";

@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@crownline/core/time";
-import { useKeepRecording } from "../../hooks/useKeepRecording";
+import { useKeepRecording } from "../../hooks/recording/useKeepRecording";
 import { useNow } from "../../hooks/useNow";
 import { SHADOW } from "../../theme/tokens";
 import { ActionButton } from "../ui/ActionButton";

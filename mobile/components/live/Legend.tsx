@@ -1,8 +1,8 @@
 import { formatValue } from "@crownline/core/display/figures";
 import { bandAt } from "@crownline/core/flight/bands";
 import { StyleSheet, View } from "react-native";
-import { useSettings } from "../../hooks/useSettings";
-import { useUnits } from "../../hooks/useUnits";
+import { useSettings } from "../../hooks/settings/useSettings";
+import { useUnits } from "../../hooks/settings/useUnits";
 import type { BandRow } from "../../services/scene/scene";
 import { usePalette } from "../../theme/palette";
 import { RADIUS, SHADOW, TARGET } from "../../theme/tokens";

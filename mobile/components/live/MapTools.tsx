@@ -1,9 +1,9 @@
 import type { Position } from "@crownline/core/flight/track";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useFlightSheet } from "../../hooks/useFlightSheet";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useRequestLocation } from "../../hooks/useRequestLocation";
+import { useFlightSheet } from "../../hooks/live/useFlightSheet";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
+import { useRequestLocation } from "../../hooks/location/useRequestLocation";
 import { useSize } from "../../hooks/useSize";
 import type { PilotInView } from "../../services/scene/groupFlights";
 import type { Scene } from "../../services/scene/scene";
@@ -43,7 +43,7 @@ export const MapTools = ({
   const isCramped = height < COLUMN_HEIGHT;
 
   const recentre = () => {
-    if (access === "notAsked") asking.mutate();
+    if (access === "notAsked") asking.mutate("foreground");
     onFollow();
   };
   const lookAtPilot = (pilot: PilotInView) => {

@@ -4,7 +4,7 @@ import type { Steering } from "@crownline/core/flight/steering";
 import { MINUTE_MS } from "@crownline/core/time";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { RADIUS, TARGET } from "../../theme/tokens";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";

@@ -1,6 +1,6 @@
 import { formatQuantity, formatValue, NO_FIGURE } from "@crownline/core/display/figures";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Figure } from "../ui/Figure";
 import { Icon } from "../ui/Icon";
 

@@ -7,7 +7,7 @@ import {
 import { CALM_MS } from "@crownline/core/flight/projection";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { Icon } from "../ui/Icon";
 import { Words } from "../ui/Words";

@@ -3,7 +3,7 @@ import { MINUTE_MS } from "@crownline/core/time";
 import { useCallback, useEffect, useRef } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import type { BandRow } from "../../services/scene/scene";
 import { RADIUS, TARGET } from "../../theme/tokens";
 import { Card } from "../ui/Card";

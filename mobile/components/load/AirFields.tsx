@@ -3,7 +3,7 @@ import { pressureAltitudeM } from "@crownline/core/flight/atmosphere";
 import { STANDARD_QNH_HPA } from "@crownline/core/flight/lift";
 import type { LoadDraft } from "@crownline/core/records/load";
 import { type Control, useController, useWatch } from "react-hook-form";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { NumberField } from "../form/NumberField";
 import { Segments } from "../ui/Segments";
 import { FIELD_PRESSURE_HPA } from "./loadRules";

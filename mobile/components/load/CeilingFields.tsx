@@ -1,7 +1,7 @@
 import type { LoadDraft } from "@crownline/core/records/load";
 import type { Control } from "react-hook-form";
 import { View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { FieldNote } from "../form/FieldNote";
 import { NumberField } from "../form/NumberField";
 import { Columns } from "../ui/Columns";

@@ -1,5 +1,5 @@
-import { useFlightLoad } from "../../hooks/useFlightLoad";
-import { useUnits } from "../../hooks/useUnits";
+import { useFlightLoad } from "../../hooks/load/useFlightLoad";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
 import { LoadResult } from "./LoadResult";

@@ -2,7 +2,7 @@ import { formatValue } from "@crownline/core/display/figures";
 import { BAND_COLOURS } from "@crownline/core/flight/bands";
 import type { LoadFigures } from "@crownline/core/records/load";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { Words } from "../ui/Words";
 

@@ -1,7 +1,7 @@
 import { formatValue } from "@crownline/core/display/figures";
 import type { LoadFigures } from "@crownline/core/records/load";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Columns } from "../ui/Columns";
 import { Figure } from "../ui/Figure";
 import { Notice } from "../ui/Notice";

@@ -2,7 +2,7 @@ import { formatQuantity } from "@crownline/core/display/figures";
 import type { Units } from "@crownline/core/display/units";
 import type { LoadFigures } from "@crownline/core/records/load";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { usePalette } from "../../theme/palette";
 import { GAP } from "../../theme/tokens";
 import { Words } from "../ui/Words";

@@ -1,8 +1,8 @@
 import { dotted } from "@crownline/core/logbook/wording";
 import type { LoadFigures } from "@crownline/core/records/load";
 import { View } from "react-native";
-import { useFlightsForLoad } from "../../hooks/useFlightsForLoad";
-import { useSaveLoad } from "../../hooks/useSaveLoad";
+import { useFlightsForLoad } from "../../hooks/load/useFlightsForLoad";
+import { useSaveLoad } from "../../hooks/load/useSaveLoad";
 import { askToConfirm } from "../../utils/confirm";
 import { formatShortDate, formatTime } from "../../utils/dates";
 import { showDone } from "../../utils/toasts";

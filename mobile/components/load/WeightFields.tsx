@@ -1,7 +1,7 @@
 import type { LoadDraft } from "@crownline/core/records/load";
 import { type Control, useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { NumberField } from "../form/NumberField";
 import { ActionButton } from "../ui/ActionButton";
 import { Columns } from "../ui/Columns";

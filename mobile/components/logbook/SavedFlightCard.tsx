@@ -3,7 +3,7 @@ import type { ListedFlight } from "@crownline/core/logbook/listedFlight";
 import { loggedMs } from "@crownline/core/logbook/totals";
 import { dotted, flightTitle } from "@crownline/core/logbook/wording";
 import { memo } from "react";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { formatDay } from "../../utils/dates";
 import { Words } from "../ui/Words";
 import { FlightCard } from "./FlightCard";

@@ -3,7 +3,7 @@ import type { ListedFlight } from "@crownline/core/logbook/listedFlight";
 import { totalsOf } from "@crownline/core/logbook/totals";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Columns } from "../ui/Columns";
 import { Figure } from "../ui/Figure";
 

@@ -1,5 +1,5 @@
 import { dotted, flightTitle } from "@crownline/core/logbook/wording";
-import { useUnreviewedFlights } from "../../hooks/useUnreviewedFlights";
+import { useUnreviewedFlights } from "../../hooks/flights/useUnreviewedFlights";
 import { formatShortDate, formatTime } from "../../utils/dates";
 import { Words } from "../ui/Words";
 import { FlightCard } from "./FlightCard";

@@ -1,5 +1,5 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { useBaseLayers } from "../../hooks/useBaseLayers";
+import { useBaseLayers } from "../../hooks/tiles/useBaseLayers";
 import { useNativeViews } from "../../providers/NativeViewsProvider";
 import { usePalette } from "../../theme/palette";
 import type { MapViewProps } from "../../types/map";

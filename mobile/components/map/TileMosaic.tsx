@@ -5,7 +5,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useOnline } from "../../hooks/useOnline";
-import { useStoredCells } from "../../hooks/useStoredCells";
+import { useStoredCells } from "../../hooks/tiles/useStoredCells";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { MosaicTile } from "./MosaicTile";
 
@@ -14,7 +14,7 @@ type Props = {
   size: Size;
   /** 1 takes tiles from one zoom deeper, for twice the sharpness. */
   zoomOffset?: number;
-  /** Once every tile has loaded or failed, with the share of cells that show a map, 0 to 1. */
+  /** Once every cell has a tile or has failed, with the share of cells that show a map, 0 to 1. */
   onSettled?: (shown: number) => void;
 };
 
@@ -39,9 +39,12 @@ export const TileMosaic = ({ framing, size, zoomOffset, onSettled }: Props) => {
     return { box, pictures };
   });
 
-  const isSettled =
-    stored && cells.every(({ pictures }) => pictures.every(({ uri }) => uri in loaded));
   const showing = cells.filter(({ pictures }) => pictures.some(({ uri }) => loaded[uri]));
+  const isSettled =
+    stored &&
+    cells.every(
+      (cell) => showing.includes(cell) || cell.pictures.every(({ uri }) => uri in loaded),
+    );
   const shown = isSettled ? showing.length / Math.max(1, cells.length) : null;
   const settle = useEffectEvent((share: number) => onSettled?.(share));
   useEffect(() => {

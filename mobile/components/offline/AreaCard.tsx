@@ -1,7 +1,7 @@
 import type { OfflineArea } from "@crownline/core/records/offlineArea";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAreaCommand } from "../../hooks/useAreaCommand";
+import { useAreaCommand } from "../../hooks/tiles/useAreaCommand";
 import { useWatched } from "../../hooks/useWatched";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { GAP, TARGET } from "../../theme/tokens";

@@ -3,7 +3,7 @@ import type { Bounds } from "@crownline/core/flight/geo";
 import { formatExtent } from "@crownline/core/map/areaFrame";
 import { sizeFigure } from "@crownline/core/map/areaSize";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Figure } from "../ui/Figure";
 
 /** Beyond this the figures mean nothing, and would not fit. */

@@ -1,7 +1,7 @@
 import { formatCount, formatNumber } from "@crownline/core/display/figures";
 import type { OfflineArea } from "@crownline/core/records/offlineArea";
 import { StyleSheet, View } from "react-native";
-import { useAreaCommand } from "../../hooks/useAreaCommand";
+import { useAreaCommand } from "../../hooks/tiles/useAreaCommand";
 import type { Progress } from "../../services/tiles/areas";
 import { GAP } from "../../theme/tokens";
 import { ActionButton } from "../ui/ActionButton";

@@ -2,7 +2,7 @@ import { formatCount } from "@crownline/core/display/figures";
 import { router } from "expo-router";
 import { useStore } from "zustand";
 import { useOnline } from "../../hooks/useOnline";
-import { useOverlays } from "../../hooks/useOverlays";
+import { useOverlays } from "../../hooks/overlays/useOverlays";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { MapTypeChoice } from "../map/MapTypeChoice";
 import { ListRow } from "../ui/ListRow";

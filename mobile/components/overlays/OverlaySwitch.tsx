@@ -1,7 +1,7 @@
 import { describeCounts } from "@crownline/core/formats/overlay/wording";
 import type { OverlaySummary } from "@crownline/core/records/overlay";
 import { StyleSheet, View } from "react-native";
-import { useChangeOverlay } from "../../hooks/useChangeOverlay";
+import { useChangeOverlay } from "../../hooks/overlays/useChangeOverlay";
 import { GAP } from "../../theme/tokens";
 import { SwitchRow } from "../ui/SwitchRow";
 

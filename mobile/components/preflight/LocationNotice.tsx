@@ -1,5 +1,5 @@
 import type { StyleProp, ViewStyle } from "react-native";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import type { LocationAccess } from "../../types/sensors";
 import { ActionButton } from "../ui/ActionButton";

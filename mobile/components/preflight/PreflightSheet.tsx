@@ -6,11 +6,11 @@ import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { boolean, number, object, string } from "yup";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useRecordingStage } from "../../hooks/useRecordingStage";
-import { useRequestLocation } from "../../hooks/useRequestLocation";
-import { useSettings } from "../../hooks/useSettings";
-import { useStartFlight } from "../../hooks/useStartFlight";
+import { useLocationAccess } from "../../hooks/location/useLocationAccess";
+import { useRecordingStage } from "../../hooks/recording/useRecordingStage";
+import { useRequestLocation } from "../../hooks/location/useRequestLocation";
+import { useSettings } from "../../hooks/settings/useSettings";
+import { useStartFlight } from "../../hooks/recording/useStartFlight";
 import { groupCodeRule, textUpTo } from "../../utils/fieldRules";
 import { goBack } from "../../utils/navigation";
 import { SelectField } from "../form/SelectField";
@@ -65,7 +65,7 @@ export const PreflightSheet = ({ balloons, usualBalloonId }: Props) => {
   }, [hasStarted, allowLeaving]);
 
   const start = handleSubmit(({ balloonId, ...plan }) =>
-    asking.mutate(undefined, {
+    asking.mutate("always", {
       onSuccess: (granted) => {
         if (granted !== "always" && granted !== "foreground") return;
         starting.mutate({ ...plan, balloon: findBalloon(balloonId) });

@@ -1,6 +1,6 @@
 import type { TrackPoint } from "@crownline/core/flight/track";
 import type { Flight } from "@crownline/core/records/flight";
-import { useBalloons } from "../../hooks/useBalloons";
+import { useBalloons } from "../../hooks/balloons/useBalloons";
 import { SelectField } from "../form/SelectField";
 import { StepperField } from "../form/StepperField";
 import { TextField } from "../form/TextField";

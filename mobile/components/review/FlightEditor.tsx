@@ -1,7 +1,7 @@
 import type { TrackPoint } from "@crownline/core/flight/track";
 import { startingTimes } from "@crownline/core/logbook/times";
 import type { Flight } from "@crownline/core/records/flight";
-import { useSaveFlight } from "../../hooks/useSaveFlight";
+import { useSaveFlight } from "../../hooks/flights/useSaveFlight";
 import { goBack } from "../../utils/navigation";
 import { FlightForm } from "./FlightForm";
 

@@ -4,7 +4,7 @@ import { pointNear } from "@crownline/core/logbook/times";
 import { useMemo } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { useNamedPlaces } from "../../hooks/useNamedPlaces";
+import { useNamedPlaces } from "../../hooks/flights/useNamedPlaces";
 import { TextField } from "../form/TextField";
 import { ActionButton } from "../ui/ActionButton";
 import type { FlightControl } from "./flightFields";

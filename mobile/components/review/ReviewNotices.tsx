@@ -1,5 +1,5 @@
 import type { Flight } from "@crownline/core/records/flight";
-import { useRecording } from "../../hooks/useRecording";
+import { useRecording } from "../../hooks/recording/useRecording";
 import { UnsentLandingNotice } from "../flight/UnsentLandingNotice";
 import { Notice } from "../ui/Notice";
 

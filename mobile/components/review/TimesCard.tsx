@@ -2,7 +2,7 @@ import { formatDuration, NO_FIGURE } from "@crownline/core/display/figures";
 import { timesOnDay } from "@crownline/core/logbook/times";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { GAP } from "../../theme/tokens";
 import { DateField } from "../form/DateField";
 import { NumberField } from "../form/NumberField";

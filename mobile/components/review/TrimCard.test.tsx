@@ -4,7 +4,7 @@ import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { TrimCard } from "./TrimCard";
 
 jest.mock("../ui/Icon", () => ({ Icon: () => null }));
-jest.mock("../../hooks/useSettings", () => ({
+jest.mock("../../hooks/settings/useSettings", () => ({
   useSettings: () => ({ units: "metric", bandHeightM: 100 }),
 }));
 // A pixel a second, within the profile's insets.

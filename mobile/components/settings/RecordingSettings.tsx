@@ -1,5 +1,5 @@
-import { useChangeSettings } from "../../hooks/useChangeSettings";
-import { useSettings } from "../../hooks/useSettings";
+import { useChangeSettings } from "../../hooks/settings/useChangeSettings";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { Card } from "../ui/Card";
 import { SwitchRow } from "../ui/SwitchRow";
 

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { string } from "yup";
-import { useChangeSettings } from "../../hooks/useChangeSettings";
-import { useChooseOwnServer } from "../../hooks/useChooseOwnServer";
-import { useSettings } from "../../hooks/useSettings";
+import { useChangeSettings } from "../../hooks/settings/useChangeSettings";
+import { useChooseOwnServer } from "../../hooks/settings/useChooseOwnServer";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { readServerAddress } from "../../services/serverAddress";
 import { TextPrompt } from "../form/TextPrompt";

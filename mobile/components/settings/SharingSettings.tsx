@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "@crownline/core/protocol/limits";
 import { useState } from "react";
-import { useChangeSettings } from "../../hooks/useChangeSettings";
-import { useSettings } from "../../hooks/useSettings";
+import { useChangeSettings } from "../../hooks/settings/useChangeSettings";
+import { useSettings } from "../../hooks/settings/useSettings";
 import { textUpTo } from "../../utils/fieldRules";
 import { TextPrompt } from "../form/TextPrompt";
 import { GroupCodePrompt } from "../live/GroupCodePrompt";

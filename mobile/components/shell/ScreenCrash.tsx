@@ -1,7 +1,7 @@
 import { type ErrorBoundaryProps, router } from "expo-router";
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { useRecording } from "../../hooks/useRecording";
+import { useRecording } from "../../hooks/recording/useRecording";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { ActionButton } from "../ui/ActionButton";
 import { Screen } from "../ui/Screen";

@@ -2,7 +2,7 @@ import { formatDuration, formatQuantity } from "@crownline/core/display/figures"
 import type { Units } from "@crownline/core/display/units";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import type { ImportResult } from "../../services/transfer/importTracks";
 import { flownAt, flownMs } from "../../services/transfer/sharedFlight";
 import { GAP } from "../../theme/tokens";

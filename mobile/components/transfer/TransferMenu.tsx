@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useBackUp } from "../../hooks/useBackUp";
-import { useCheckBackup } from "../../hooks/useCheckBackup";
-import { useImportTracks } from "../../hooks/useImportTracks";
-import { usePickFiles } from "../../hooks/usePickFiles";
-import { useRestoreBackup } from "../../hooks/useRestoreBackup";
-import { useShareFile } from "../../hooks/useShareFile";
+import { useBackUp } from "../../hooks/transfer/useBackUp";
+import { useCheckBackup } from "../../hooks/transfer/useCheckBackup";
+import { useImportTracks } from "../../hooks/transfer/useImportTracks";
+import { usePickFiles } from "../../hooks/transfer/usePickFiles";
+import { useRestoreBackup } from "../../hooks/transfer/useRestoreBackup";
+import { useShareFile } from "../../hooks/transfer/useShareFile";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { spreadsheetFile } from "../../services/transfer/spreadsheet";
 import { IconAction } from "../ui/IconAction";

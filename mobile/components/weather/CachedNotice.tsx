@@ -4,9 +4,9 @@ import type { Position } from "@crownline/core/flight/track";
 import type { Forecast } from "@crownline/core/protocol/forecast";
 import { FRESH_FOR_MS } from "@crownline/core/weather/grid";
 import type { StyleProp, ViewStyle } from "react-native";
-import type { ForecastState } from "../../hooks/useForecast";
+import type { ForecastState } from "../../hooks/weather/useForecast";
 import { useOnline } from "../../hooks/useOnline";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Notice } from "../ui/Notice";
 import { describeAge } from "./Provenance";
 

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from "react-native-paper";
-import type { ForecastState } from "../../hooks/useForecast";
+import type { ForecastState } from "../../hooks/weather/useForecast";
 import { useOnline } from "../../hooks/useOnline";
 import { isQuotaRefusal } from "../../services/forecast/forecastSource";
 import { Icon } from "../ui/Icon";

@@ -1,7 +1,7 @@
 import { formatDirection, formatQuantity } from "@crownline/core/display/figures";
 import type { Units } from "@crownline/core/display/units";
 import type { ForecastHour, WindLevel } from "@crownline/core/protocol/forecast";
-import { useUnits } from "../../hooks/useUnits";
+import { useUnits } from "../../hooks/settings/useUnits";
 import { Icon, type IconName } from "../ui/Icon";
 import { IconAction } from "../ui/IconAction";
 import { DriftArrow } from "./DriftArrow";

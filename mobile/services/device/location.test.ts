@@ -42,23 +42,29 @@ test.each([
 ])("asks in order, and reports %s", async (access, answers, asked) => {
   const { source, questions } = phoneThatAnswers(answers);
   expect(await source.access()).toBe("notAsked");
-  expect(await source.requestAccess()).toBe(access);
+  expect(await source.requestAccess("always")).toBe(access);
   expect(questions).toEqual(asked);
 });
 
 test("asks again once a permission for one time has run out", async () => {
   const { source } = phoneThatAnswers();
   // Android ends the app when it takes the permission back. iOS lets it live on.
-  if (!android) await source.requestAccess();
+  if (!android) await source.requestAccess("always");
   const status = android ? "denied" : "undetermined";
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
   expect(await source.access()).toBe("notAsked");
 });
 
+test("centring a map does not ask for the background permission", async () => {
+  const { source, questions } = phoneThatAnswers({ always: true });
+  expect(await source.requestAccess("foreground")).toBe("foreground");
+  expect(questions).toEqual(["foreground"]);
+});
+
 test("with location switched off, leads to the switch", async () => {
   const open = jest.spyOn(Linking, android ? "sendIntent" : "openSettings").mockResolvedValue();
   const { source } = phoneThatAnswers({ switchedOn: false });
-  expect(await source.requestAccess()).toBe("switchedOff");
+  expect(await source.requestAccess("always")).toBe("switchedOff");
   await source.openSystemSettings();
   expect(open.mock.calls).toEqual([android ? ["android.settings.LOCATION_SOURCE_SETTINGS"] : []]);
 });

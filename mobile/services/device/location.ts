@@ -35,10 +35,11 @@ export const createLocationSource = (inFront: Watchable<boolean>): LocationSourc
 
   return {
     access,
-    requestAccess: async () => {
+    requestAccess: async (wanted) => {
       await Location.requestForegroundPermissionsAsync();
       asked = true;
-      if ((await access()) === "foreground") await Location.requestBackgroundPermissionsAsync();
+      if (wanted === "always" && (await access()) === "foreground")
+        await Location.requestBackgroundPermissionsAsync();
       return access();
     },
     openSystemSettings: async () =>
