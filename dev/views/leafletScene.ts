@@ -11,6 +11,7 @@ import {
   type TileLayer,
 } from "@crownline/mobile/types/map";
 import * as Leaflet from "leaflet";
+import { online } from "../phone/conditions";
 import { storedTileUrl } from "../phone/tilePorts";
 import { createLayerSync } from "./layerSync";
 
@@ -29,9 +30,18 @@ class StoredTiles extends Leaflet.GridLayer {
   }
 }
 
+/** Fails without signal and tries again once it is back, as a phone's map does. */
+const networkTiles = (urlTemplate: string, zIndex: number) => {
+  const tiles = Leaflet.tileLayer(urlTemplate, { zIndex, maxZoom: MAX_ZOOM, crossOrigin: true });
+  const follow = (signal: boolean) =>
+    signal ? tiles.setUrl(urlTemplate) : tiles.setUrl("data:,", true);
+  follow(online.getState());
+  return tiles.on("remove", online.subscribe(follow));
+};
+
 export const leafletTiles = (layer: TileLayer, zIndex: number): Leaflet.Layer =>
   layer.kind === "network"
-    ? Leaflet.tileLayer(layer.urlTemplate, { zIndex, maxZoom: MAX_ZOOM, crossOrigin: true })
+    ? networkTiles(layer.urlTemplate, zIndex)
     : Object.assign(new StoredTiles({ zIndex, maxNativeZoom: layer.maxZoom }), {
         directory: layer.directory,
       });

@@ -62,6 +62,23 @@ test("acceptance check 9: a downloaded area shows on the Live Map in airplane mo
   await expect.poll(() => tilesInMiddle(page)).toEqual([]);
 });
 
+test("an open map keeps its tiles when the signal goes, and fills in when it is back", async ({
+  openPilot,
+}) => {
+  const { page, set } = await openPilot({ path: "/map" });
+  const showsMap = () =>
+    expect.poll(() => tilesInMiddle(page)).toEqual([expect.stringContaining("/dev/tiles/13/")]);
+  await showsMap();
+  await set({ signal: false });
+  await dragOnMap(page, [0.5, 0.5], [0.52, 0.5]);
+  await showsMap();
+
+  for (let drags = 0; drags < 3; drags++) await dragOnMap(page, [0.8, 0.4], [0.1, 0.4]);
+  await expect.poll(() => tilesInMiddle(page)).toEqual([]);
+  await set({ signal: true });
+  await showsMap();
+});
+
 test("the estimate follows rectangle and zooms, and too large an area is refused", async ({
   openPilot,
 }) => {

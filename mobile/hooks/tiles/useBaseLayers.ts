@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 import { useRuntime } from "../../providers/RuntimeProvider";
 import { type BaseLayers, baseLayers } from "../../services/tiles/baseLayers";
@@ -10,10 +10,12 @@ export const useBaseLayers = (): BaseLayers => {
   const { directory } = tilePorts.store;
   const { mapType } = useSettings();
   const online = useOnline();
+  const [hadSignal, setHadSignal] = useState(online);
+  if (online && !hadSignal) setHadSignal(true);
   const config = useStore(tiles.config);
   const areas = useStore(tiles.areas);
   return useMemo(
-    () => baseLayers({ mapType, online, config, directory, areas }),
-    [mapType, online, config, directory, areas],
+    () => baseLayers({ mapType, online, hadSignal, config, directory, areas }),
+    [mapType, online, hadSignal, config, directory, areas],
   );
 };

@@ -9,6 +9,7 @@ const downloaded = (maxZoom) => ({ kind: "downloaded", directory: "/tiles", maxZ
 const usual = {
   mapType: "open",
   online: true,
+  hadSignal: true,
   config: { tileUrl: "/{z}/{x}/{y}.png", attribution: "Club map" },
   directory: "/tiles",
   areas: [area(15), area(12), area(15)],
@@ -23,10 +24,9 @@ test("each depth of download has a layer, coarsest lowest, under the network's",
 });
 
 test("an unfinished area shows the last zoom that it has in full", () => {
-  expect(baseLayers({ ...usual, online: false, areas: [area(15, 13)] }).tileLayers).toEqual([
-    downloaded(13),
-    downloaded(15),
-  ]);
+  expect(
+    baseLayers({ ...usual, online: false, hadSignal: false, areas: [area(15, 13)] }).tileLayers,
+  ).toEqual([downloaded(13), downloaded(15)]);
 });
 
 test("the commercial map has no layers, and without signal gives way to the downloads", () => {
@@ -36,7 +36,7 @@ test("the commercial map has no layers, and without signal gives way to the down
     tileLayers: [],
     attribution: "",
   });
-  expect(baseLayers({ ...commercial, online: false })).toEqual({
+  expect(baseLayers({ ...commercial, online: false, hadSignal: false })).toEqual({
     mapType: "open",
     tileLayers: [downloaded(12), downloaded(15)],
     attribution: "Club map",

@@ -10,6 +10,8 @@ export type BaseLayers = Pick<MapViewProps, "mapType" | "tileLayers"> & { attrib
 type Conditions = {
   mapType: MapViewProps["mapType"];
   online: boolean;
+  /** Since this map opened. It then keeps the tiles that it has, and does not go blank in mid-air. */
+  hadSignal: boolean;
   config: TileConfig | null;
   directory: string;
   areas: readonly OfflineArea[];
@@ -33,6 +35,7 @@ const depthsOf = (areas: readonly OfflineArea[]): number[] => {
 export const baseLayers = ({
   mapType,
   online,
+  hadSignal,
   config,
   directory,
   areas,
@@ -43,6 +46,6 @@ export const baseLayers = ({
     directory,
     maxZoom,
   }));
-  if (online && config) tileLayers.push({ kind: "network", urlTemplate: config.tileUrl });
+  if (hadSignal && config) tileLayers.push({ kind: "network", urlTemplate: config.tileUrl });
   return { mapType: "open", tileLayers, attribution: config?.attribution ?? OPEN_MAP_ATTRIBUTION };
 };
